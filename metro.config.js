@@ -1,0 +1,24 @@
+const { request } = require('node:http');
+const { pipeline } = require('node:stream');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const caddyServer = process.env.CADDY_DEV_SERVER;
+
+// Under `npm start`, the development server passes /caddy on. A phone or a browser then asks the
+// address that it loaded the app from, and needs no setting of its own.
+config.server.enhanceMiddleware = (metro) => (incoming, outgoing, next) => {
+  if (!caddyServer || incoming.url !== '/caddy') return metro(incoming, outgoing, next);
+
+  const { method, headers } = incoming;
+  const forwarded = request(`${caddyServer}/caddy`, { method, headers }, (reply) => {
+    outgoing.writeHead(reply.statusCode, reply.headers);
+    pipeline(reply, outgoing, () => {});
+  });
+  forwarded.on('error', () => outgoing.destroy());
+  outgoing.on('close', () => forwarded.destroy());
+  incoming.pipe(forwarded);
+};
+
+module.exports = config;
