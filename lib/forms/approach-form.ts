@@ -1,0 +1,77 @@
+import type { ApproachPlan, Unsaved } from '@/lib/data/records';
+import {
+  findApproachFault,
+  movePin,
+  planApproach,
+  type ApproachFault,
+  type ApproachShot,
+} from '@/lib/golf/approach';
+import type { Club } from '@/lib/golf/bag';
+import { RANGES } from '@/lib/golf/ranges';
+import { toShown, unitOf, type Units } from '@/lib/golf/units';
+
+import { fromShown, resolveEntries, type Entry, type Outcome } from './entry';
+
+export const APPROACH_LABELS = {
+  frontYd: 'To front',
+  pinYd: 'To pin',
+  elevationYd: 'Elevation',
+  slopePct: 'Green slope',
+  stimp: 'Stimp',
+};
+
+const IN_A_SENTENCE = {
+  ...APPROACH_LABELS,
+  frontYd: 'distance to the front',
+  pinYd: 'distance to the pin',
+};
+
+const FAULTS: Record<ApproachFault, string> = {
+  pin_before_front: 'The pin cannot be nearer than the front of the green.',
+  too_short: 'That drop is as big as the distance, so there is no shot to plan.',
+};
+
+export interface ApproachValues {
+  frontYd: Entry;
+  pinYd: Entry;
+  elevationYd: Entry;
+  slopePct: Entry;
+  /** Null follows today's stimp. */
+  stimp: Entry | null;
+}
+
+export function newApproachValues(units: Units): ApproachValues {
+  return {
+    frontYd: fromShown(100, RANGES.frontYd, units),
+    pinYd: fromShown(120, RANGES.pinYd, units),
+    elevationYd: 0,
+    slopePct: 0,
+    stimp: null,
+  };
+}
+
+export function approachValuesOf(plan: ApproachPlan): ApproachValues {
+  const { frontYd, pinYd, elevationYd, slopePct, stimp } = plan;
+  return { frontYd, pinYd, elevationYd, slopePct, stimp };
+}
+
+export function evaluateApproach(
+  values: ApproachValues & { stimp: Entry },
+  clubs: readonly Club[],
+): Outcome<Unsaved<ApproachPlan>> {
+  const { value: shot, problem } = resolveEntries(IN_A_SENTENCE, values);
+  if (!shot) return { problem };
+  const fault = findApproachFault(shot);
+  if (fault) return { problem: FAULTS[fault] };
+  return { value: { kind: 'approach', ...shot, ...planApproach(shot, clubs) } };
+}
+
+/** The distances after the flag is dragged `byYd`, with the pin on a whole yard or meter. */
+export function dragPin(
+  from: ApproachShot,
+  byYd: number,
+  units: Units,
+): Pick<ApproachShot, 'frontYd' | 'pinYd'> {
+  const shown = toShown(from.pinYd + byYd, unitOf('yards', units), 1);
+  return movePin(from, fromShown(shown, RANGES.pinYd, units));
+}

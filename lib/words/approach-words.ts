@@ -1,0 +1,31 @@
+import type { ApproachAdvice, ApproachShot } from '@/lib/golf/approach';
+import type { Units } from '@/lib/golf/units';
+
+import { amount, amountParts, elevationWords } from './amounts';
+
+/** "PW 94%", or the carry where there is no club to name. */
+export function approachHeadline(plan: ApproachAdvice, units: Units): string {
+  return plan.clubName === null
+    ? `Carry ${amountParts(plan.carryYd, 'yards', units).value}`
+    : `${plan.clubName} ${plan.powerPct}%`;
+}
+
+/** The shortfall, or else the next club up. */
+export function approachAside(plan: ApproachAdvice, units: Units): string | null {
+  if (plan.outOfRange) return outOfRangeWords(plan.shortByYd, units);
+  return plan.nextClub && `or ${plan.nextClub.name} at ${plan.nextClub.powerPct}%`;
+}
+
+export function outOfRangeWords(shortByYd: number, units: Units): string {
+  return `Out of range · ${amount(shortByYd, 'yards', units)} short`;
+}
+
+/** The picture of an approach, in words. */
+export function describeArc(plan: ApproachShot & ApproachAdvice, units: Units): string {
+  const yards = (value: number): string => amount(value, 'yards', units);
+  return [
+    `The ball peaks at ${yards(plan.apexYd)}, lands at ${yards(plan.landAtYd)}`,
+    `and rolls ${yards(plan.rollYd)}. The green starts at ${yards(plan.frontYd)}`,
+    `and the pin is at ${yards(plan.pinYd)}. ${elevationWords(plan.elevationYd, units)}.`,
+  ].join(' ');
+}
