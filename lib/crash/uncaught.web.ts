@@ -1,0 +1,3 @@
+export function onUncaughtError(listener: (error: unknown) => void): void {
+  window.addEventListener('error', (event) => listener(event.error));
+}
