@@ -1,0 +1,36 @@
+import type { Hono } from 'hono';
+
+import { createApp } from './app';
+import { listen } from './listen';
+import { RULEBOOK_NAME } from './rulebook';
+import { readSettings } from './settings';
+
+interface RunOptions {
+  environment?: NodeJS.ProcessEnv;
+  /** Adds routes beside POST /caddy. */
+  extend?: (app: Hono) => void;
+}
+
+/**
+ * Starts the server as this process's job, and resolves with its address. A bad setting or a busy
+ * port ends the process with a message. A signal ends it once the open questions are answered.
+ */
+export async function runServer({
+  environment = process.env,
+  extend,
+}: RunOptions = {}): Promise<string> {
+  try {
+    const settings = readSettings(environment);
+    const app = createApp(settings, console.log);
+    extend?.(app);
+    const { server, url } = await listen(app, settings.host, settings.port);
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close());
+    console.log(
+      `Golf Caddy is listening on ${url}. Answers: ${settings.model?.name ?? RULEBOOK_NAME}.`,
+    );
+    return url;
+  } catch (error) {
+    console.error(`Golf Caddy cannot start. ${error instanceof Error ? error.message : error}`);
+    return process.exit(1);
+  }
+}
