@@ -1,0 +1,166 @@
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ink, serif, space, TOUCH_SIZE } from '@/constants/theme';
+import { isValid, thumbValues } from '@/lib/forms/entry';
+import { toShown, type Unit } from '@/lib/golf/units';
+import { directionWord, withHalves, withUnit, type Directions } from '@/lib/words/amounts';
+
+import { BareInput } from './bare-input';
+import { DirectionToggle } from './direction-toggle';
+import { FieldProblem } from './field-problem';
+import { Icon } from './icon';
+import { optionInk, OptionTile } from './option-tile';
+import { Row } from './row';
+import { Type } from './type';
+import { useNumberField, type NumberFieldProps } from './use-number-field';
+import { useSlide } from './use-slide';
+import { useViewport } from './use-viewport';
+
+const TILE = { width: 48, height: 48, gap: 6 };
+/** Tiles are drawn this far either side of the middle: about a screen beyond each edge. */
+const DRAWN_TILES = 10;
+
+/** A strip of values to tap or slide, under a number that can be typed. */
+export function NumberStrip(props: NumberFieldProps & { hint?: string | null }): ReactElement {
+  const { label, hint, range, value, directions, onChange } = props;
+  const { name, units, unit, input, problem } = useNumberField(props);
+  const { width, fontScale } = useViewport();
+  const values = thumbValues(range, units);
+  const tileWidth = TILE.width * fontScale;
+  const pitch = tileWidth + TILE.gap;
+  const leadIn = (width - tileWidth) / 2;
+
+  const { scroller, handlers, centered, release } = useSlide({
+    pitch,
+    chosen: isValid(value) ? nearestIndex(values, value) : null,
+    onSlide: (stop) => onChange(values[stop] ?? (stop < 0 ? range.min : range.max), 'thumb'),
+  });
+
+  // Tiles reach the latest handler through a ref, so a change redraws two of them, not all.
+  const pick = useRef<(picked: number) => void>(null);
+  useEffect(() => {
+    pick.current = (picked) => {
+      release();
+      onChange(picked, 'thumb');
+    };
+  });
+  const onPick = (picked: number): void => pick.current?.(picked);
+
+  return (
+    <View>
+      <Row>
+        <Row style={styles.lead}>
+          <Type variant="caption">{label}</Type>
+          {hint && <Type variant="small">{hint}</Type>}
+        </Row>
+        <View style={styles.typed}>
+          {directions && (
+            <DirectionToggle name={name} value={value} directions={directions} onFlip={onPick} />
+          )}
+          <BareInput
+            {...input}
+            style={[styles.input, { width: 54 * fontScale }, !!problem && styles.invalid]}
+          />
+          <Type variant="link" aria-hidden>
+            {unit.symbol}
+          </Type>
+          <Icon name="edit-2" size={12} color={ink.caption} />
+        </View>
+      </Row>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        role="radiogroup"
+        aria-label={name}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        decelerationRate="fast"
+        style={styles.strip}
+        contentContainerStyle={{
+          width: width + pitch * (values.length - 1),
+          height: TILE.height * fontScale,
+        }}
+        {...handlers}
+      >
+        <View style={[styles.leadIn, { width: leadIn - TILE.gap }]}>
+          <Type variant="fine" aria-hidden style={styles.leadInText}>
+            Tap or slide
+          </Type>
+        </View>
+        {values.map(
+          (each, index) =>
+            Math.abs(index - centered) <= DRAWN_TILES && (
+              <Tile
+                key={each}
+                value={each}
+                unit={unit}
+                directions={directions}
+                left={leadIn + index * pitch}
+                width={tileWidth}
+                isChosen={each === value}
+                onPick={onPick}
+              />
+            ),
+        )}
+      </ScrollView>
+      <FieldProblem text={problem} />
+    </View>
+  );
+}
+
+interface TileProps {
+  value: number;
+  unit: Unit;
+  directions: Directions | undefined;
+  left: number;
+  width: number;
+  isChosen: boolean;
+  onPick: (value: number) => void;
+}
+
+const Tile = memo(function Tile(props: TileProps): ReactElement {
+  const { value, unit, directions, left, width, isChosen, onPick } = props;
+  const size = toShown(Math.abs(value), unit);
+  const direction = directions ? directionWord(value, directions) : '';
+  const isLevel = directions !== undefined && value === 0;
+  const arrow = value > 0 ? '↑' : '↓';
+
+  return (
+    <OptionTile
+      label={isLevel ? direction : `${withUnit(String(size), unit)} ${direction}`.trim()}
+      isChosen={isChosen}
+      // The keyboard's way in is the typed number, not a tab stop on every tile.
+      tabIndex={-1}
+      style={[styles.tile, { left, width }]}
+      onPress={() => onPick(value)}
+    >
+      <Type variant="control" color={optionInk(isChosen)}>
+        {isLevel ? direction : (directions ? arrow : '') + withHalves(size)}
+      </Type>
+    </OptionTile>
+  );
+});
+
+function nearestIndex(values: readonly number[], target: number): number {
+  const gaps = values.map((value) => Math.abs(value - target));
+  return gaps.indexOf(Math.min(...gaps));
+}
+
+const styles = StyleSheet.create({
+  lead: { flexGrow: 1, flexShrink: 1, flexBasis: 100, justifyContent: 'flex-start' },
+  typed: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  input: {
+    minHeight: TOUCH_SIZE,
+    padding: 0,
+    textAlign: 'right',
+    fontFamily: serif.bold,
+    fontSize: 18,
+    color: ink.pine,
+  },
+  invalid: { color: ink.error },
+  strip: { flexGrow: 0, marginHorizontal: -space.md },
+  leadIn: { justifyContent: 'center', paddingRight: space.sm },
+  leadInText: { textAlign: 'right' },
+  tile: { position: 'absolute', top: 0, bottom: 0 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { DISPLAY_TYPE, ink, serif } from '@/constants/theme';
+
+interface TypeProps extends TextProps {
+  variant?: keyof typeof styles;
+  color?: string;
+}
+
+/** All of the app's text. */
+export function Type({ variant = 'body', color, style, ...text }: TypeProps): ReactElement {
+  const isDisplay = styles[variant].fontSize >= DISPLAY_TYPE.fromSize;
+  return (
+    <Text
+      maxFontSizeMultiplier={isDisplay ? DISPLAY_TYPE.maxScale : undefined}
+      style={[styles[variant], color !== undefined && { color }, style]}
+      {...text}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { fontFamily: serif.bold, fontSize: 46, lineHeight: 54, color: ink.pine },
+  answer: { fontFamily: serif.bold, fontSize: 34, lineHeight: 40, color: ink.pine },
+  title: { fontFamily: serif.bold, fontSize: 26, lineHeight: 32, color: ink.text },
+  figure: { fontFamily: serif.bold, fontSize: 24, lineHeight: 30, color: ink.text },
+  heading: { fontFamily: serif.medium, fontSize: 18, lineHeight: 24, color: ink.text },
+  control: { fontFamily: serif.medium, fontSize: 16, lineHeight: 22, color: ink.text },
+  link: { fontFamily: serif.medium, fontSize: 15, lineHeight: 20, color: ink.pine },
+  body: { fontSize: 16, lineHeight: 22, color: ink.text },
+  small: { fontSize: 14, lineHeight: 19, color: ink.second },
+  fine: { fontSize: 12, lineHeight: 15, color: ink.second },
+  caption: {
+    fontSize: 11,
+    lineHeight: 15,
+    fontWeight: '600',
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+    color: ink.caption,
+  },
+});

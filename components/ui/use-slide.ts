@@ -1,0 +1,80 @@
+import { useEffect, useRef, useState, type ComponentRef, type RefObject } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** With no scrolling for this long after the finger lifts, a fling is over. */
+const REST_MS = 150;
+
+interface SlideOptions {
+  /** The distance from one stop to the next. */
+  pitch: number;
+  /** The stop to keep in the middle. Null leaves the strip where it is. */
+  chosen: number | null;
+  /** Called as a finger or its fling carries another stop to the middle. */
+  onSlide: (stop: number) => void;
+}
+
+interface Slide {
+  scroller: RefObject<ComponentRef<typeof ScrollView> | null>;
+  handlers: ScrollViewProps;
+  /** The stop in the middle right now. */
+  centered: number;
+  /** Ends a slide, so that a tap or typing is not overruled by it. */
+  release: () => void;
+}
+
+/** Makes a horizontal ScrollView choose as it is slid, and follow choices made any other way. */
+export function useSlide({ pitch, chosen, onSlide }: SlideOptions): Slide {
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [centered, setCentered] = useState(chosen ?? 0);
+  const [isSliding, setSliding] = useState(false);
+  const animated = !useReducedMotion();
+  // Phones cancel the touch once a drag begins, and browsers report no drags, so both are tracked.
+  const grip = useRef({ touch: false, drag: false, fling: false, lastStop: centered });
+  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => {
+    if (!isSliding && chosen !== null) scroller.current?.scrollTo({ x: chosen * pitch, animated });
+  }, [chosen, pitch, isSliding, animated]);
+
+  function release(): void {
+    clearTimeout(restTimer.current);
+    grip.current.fling = false;
+    setSliding(false);
+  }
+
+  function awaitRest(): void {
+    clearTimeout(restTimer.current);
+    if (!grip.current.touch && !grip.current.drag) restTimer.current = setTimeout(release, REST_MS);
+  }
+
+  function setGrip(kind: 'touch' | 'drag', isDown: boolean): void {
+    grip.current[kind] = isDown;
+    awaitRest();
+  }
+
+  const handlers: ScrollViewProps = {
+    scrollEventThrottle: 16,
+    onLayout: () =>
+      scroller.current?.scrollTo({ x: (chosen ?? centered) * pitch, animated: false }),
+    onTouchMove: () => setGrip('touch', true),
+    onTouchEnd: () => setGrip('touch', false),
+    onTouchCancel: () => setGrip('touch', false),
+    onScrollBeginDrag: () => setGrip('drag', true),
+    onScrollEndDrag: () => setGrip('drag', false),
+    onScroll({ nativeEvent }) {
+      const stop = Math.round(nativeEvent.contentOffset.x / pitch);
+      const { touch, drag, fling, lastStop } = grip.current;
+      grip.current.lastStop = stop;
+      setCentered(stop);
+      if (!touch && !drag && !fling) return;
+
+      grip.current.fling = true;
+      setSliding(true);
+      awaitRest();
+      if (stop !== lastStop) onSlide(stop);
+    },
+  };
+
+  return { scroller, handlers, centered, release };
+}
