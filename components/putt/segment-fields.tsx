@@ -1,0 +1,137 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { NumberStrip } from '@/components/ui/number-strip';
+import { Pair } from '@/components/ui/pair';
+import { Segmented } from '@/components/ui/segmented';
+import { Stepper } from '@/components/ui/stepper';
+import type { EntryMethod } from '@/components/ui/use-number-field';
+import { ink, space } from '@/constants/theme';
+import { useUnits } from '@/lib/data/profile';
+import { isValid, type Entry } from '@/lib/forms/entry';
+import {
+  rebalance,
+  removeSegment,
+  type PuttValues,
+  type SegmentValues,
+} from '@/lib/forms/putt-form';
+import type { LiveForm } from '@/lib/forms/use-live-form';
+import { oppositeSide, SIDES } from '@/lib/golf/putt';
+import { RANGES } from '@/lib/golf/ranges';
+import { scaledBreakWords, slopeFeel } from '@/lib/words/putt-words';
+
+import { FoundBreak } from './found-break';
+
+const AIM_CHOICES = SIDES.map((side) => ({
+  value: side,
+  label: `Aim ${side}`,
+  detail: `ball curves ${oppositeSide(side)}`,
+}));
+
+interface SegmentFieldsProps {
+  segment: SegmentValues;
+  index: number;
+  isOnly: boolean;
+  breakEntry: PuttValues['breakEntry'];
+  foundIn: number | null;
+  stimp: Entry;
+  change: LiveForm<PuttValues>['change'];
+}
+
+export function SegmentFields(props: SegmentFieldsProps): ReactElement {
+  const { segment, index, isOnly, breakEntry, foundIn, stimp, change } = props;
+  const { lengthPct, direction, breakIn, sideSlopePct, overrideIn } = segment;
+  const units = useUnits();
+  const title = `Segment ${index + 1}`;
+  const named = (field: string): string => (isOnly ? field : `${title} ${field.toLowerCase()}`);
+
+  function edit(patch: Partial<SegmentValues>): void {
+    change(({ segments }) => ({
+      segments: segments.map((each, i) => (i === index ? { ...each, ...patch } : each)),
+    }));
+  }
+
+  // A thumb keeps the total at 100. Typing sets only this one, so that three can be typed in turn.
+  function editLength(length: Entry, method: EntryMethod): void {
+    if (method === 'typed' || !isValid(length)) return edit({ lengthPct: length });
+    change(({ segments }) => ({ segments: rebalance(segments, index, length) }));
+  }
+
+  return (
+    <View style={!isOnly && styles.oneOfSeveral}>
+      {!isOnly && (
+        <View style={styles.length}>
+          <Pair>
+            <Stepper
+              label={`${title} length`}
+              range={RANGES.lengthPct}
+              value={lengthPct}
+              onChange={editLength}
+            />
+            <View style={styles.remove}>
+              <Button
+                look="link"
+                icon="x"
+                label="Remove"
+                spokenLabel={`Remove ${title.toLowerCase()}`}
+                onPress={() =>
+                  change(({ segments }) => ({ segments: removeSegment(segments, index) }))
+                }
+              />
+            </View>
+          </Pair>
+        </View>
+      )}
+
+      <Segmented
+        label={named('Side to aim')}
+        choices={AIM_CHOICES}
+        value={direction}
+        onChange={(side) => edit({ direction: side })}
+      />
+
+      {breakEntry === 'length' ? (
+        <NumberStrip
+          key="length"
+          label="Break"
+          spokenLabel={named('Break')}
+          hint={isValid(breakIn) && isValid(stimp) ? scaledBreakWords(breakIn, stimp, units) : null}
+          range={RANGES.breakIn}
+          value={breakIn}
+          onChange={(entry) => edit({ breakIn: entry })}
+        />
+      ) : (
+        <View style={styles.bySlope}>
+          <NumberStrip
+            label="Side slope"
+            spokenLabel={named('Side slope')}
+            hint={isValid(sideSlopePct) ? slopeFeel(sideSlopePct) : null}
+            range={RANGES.sideSlopePct}
+            value={sideSlopePct}
+            onChange={(entry) => edit({ sideSlopePct: entry, overrideIn: null })}
+          />
+          <FoundBreak
+            spokenLabel={named('Break')}
+            foundIn={foundIn}
+            overrideIn={overrideIn}
+            stimp={stimp}
+            onOverride={(entry) => edit({ overrideIn: entry })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  oneOfSeveral: {
+    paddingBottom: space.md,
+    marginBottom: 12,
+    borderBottomWidth: 1,
+    borderColor: ink.hairline,
+  },
+  length: { marginBottom: space.sm },
+  remove: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  bySlope: { gap: space.sm },
+});
