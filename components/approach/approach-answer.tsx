@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AddClubsLink } from '@/components/calibration/add-clubs-link';
+import { Button } from '@/components/ui/button';
+import { Figure } from '@/components/ui/figure';
+import { LiveAnswer } from '@/components/ui/live-answer';
+import { NoAnswer } from '@/components/ui/no-answer';
+import { useBodyHeight } from '@/components/ui/page';
+import { Row } from '@/components/ui/row';
+import { Type } from '@/components/ui/type';
+import { useGoTo } from '@/components/ui/use-go-to';
+import { ink, space } from '@/constants/theme';
+import { useUnits } from '@/lib/data/profile';
+import type { DrawnApproach } from '@/lib/drawing/approach-sketch';
+import type { Outcome } from '@/lib/forms/entry';
+import { CHIP_UNDER_POWER_PCT, type ApproachShot } from '@/lib/golf/approach';
+import { clamp } from '@/lib/golf/rounding';
+import { amountParts, dotted } from '@/lib/words/amounts';
+import { approachAside, approachHeadline } from '@/lib/words/approach-words';
+
+import { LiveArc } from './live-arc';
+
+/** The answer takes this share of the page, and the picture what its words leave. */
+const PAGE_SHARE = 0.6;
+const WORDS_HEIGHT = { full: 166, bare: 48 };
+/** Under this much room, as with the keyboard up, only the club and the arc stay. */
+const BARE_UNDER = 360;
+const LONGEST_HERO = 8;
+
+interface ApproachAnswerProps {
+  outcome: Outcome<DrawnApproach>;
+  onMovePin: (distances: Pick<ApproachShot, 'frontYd' | 'pinYd'>) => void;
+}
+
+export function ApproachAnswer({ outcome, onMovePin }: ApproachAnswerProps): ReactElement {
+  const units = useUnits();
+  const goTo = useGoTo();
+  const bodyHeight = useBodyHeight();
+  const isBare = bodyHeight < BARE_UNDER;
+  const wordsHeight = isBare ? WORDS_HEIGHT.bare : WORDS_HEIGHT.full;
+  const arcHeight = Math.round(clamp(bodyHeight * PAGE_SHARE - wordsHeight, 64, 230));
+
+  const { value: plan, problem } = outcome;
+  if (!plan) return <NoAnswer problem={problem} height={arcHeight + wordsHeight} />;
+
+  const headline = approachHeadline(plan, units);
+  const aside = approachAside(plan, units);
+  const isChip = plan.powerPct !== null && plan.powerPct < CHIP_UNDER_POWER_PCT;
+
+  return (
+    <View style={[styles.answer, { minHeight: arcHeight + wordsHeight }]}>
+      <LiveAnswer spoken={dotted(headline, aside)}>
+        <Row style={!isBare && styles.headline}>
+          <Type
+            variant={isBare || headline.length > LONGEST_HERO ? 'answer' : 'hero'}
+            style={styles.club}
+          >
+            {headline}
+          </Type>
+          {aside && !isChip && (
+            <Type
+              variant="small"
+              color={plan.outOfRange ? ink.error : undefined}
+              style={styles.aside}
+            >
+              {aside.replace(' · ', '\n')}
+            </Type>
+          )}
+          {isChip && (
+            <Button look="link" label="Try the chip calculator" onPress={() => goTo('Chip')} />
+          )}
+          {plan.clubName === null && <AddClubsLink />}
+        </Row>
+      </LiveAnswer>
+      <LiveArc plan={plan} height={arcHeight} isBare={isBare} onMovePin={onMovePin} />
+      {!isBare && (
+        <Row>
+          <Figure label="Plays like" {...amountParts(plan.playsLikeYd, 'yards', units)} />
+          <Figure label="Land it at" {...amountParts(plan.landAtYd, 'yards', units)} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { gap: space.xs },
+  headline: { minHeight: 54 },
+  club: { flexShrink: 1 },
+  aside: { flexGrow: 1, flexShrink: 1, flexBasis: 84, textAlign: 'right' },
+});
