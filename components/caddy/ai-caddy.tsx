@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import { EditingBar } from '@/components/records/editing-bar';
+import { Button } from '@/components/ui/button';
+import { NoAnswer } from '@/components/ui/no-answer';
+import { Page } from '@/components/ui/page';
+import { questionOf } from '@/lib/caddy/contract';
+import { startNewShot, type HandedShot } from '@/lib/data/open-shots';
+import { useProfile } from '@/lib/data/profile';
+import type { AiConsult } from '@/lib/data/records';
+import {
+  bagClubFor,
+  evaluateQuestion,
+  newCaddyValues,
+  type CaddyValues,
+} from '@/lib/forms/caddy-form';
+import { useLiveForm } from '@/lib/forms/use-live-form';
+
+import { AskButton } from './ask-button';
+import { CaddyFields } from './caddy-fields';
+import { ConsultPage } from './consult-page';
+import { ConsultPrompt } from './consult-prompt';
+import { SHOT_NUMBERS_HEIGHT, ShotNumbers } from './shot-numbers';
+import { useConsulting } from './use-consulting';
+
+interface AiCaddyProps {
+  reopened: AiConsult | null;
+  handed?: HandedShot;
+}
+
+export function AiCaddy({ reopened, handed }: AiCaddyProps): ReactElement {
+  const { settings, clubs } = useProfile();
+  const { values, change } = useLiveForm<CaddyValues>(() =>
+    reopened ? questionOf(reopened) : { ...newCaddyValues(settings.units), ...handed },
+  );
+  const { value: question, problem } = evaluateQuestion(values);
+  const consulting = useConsulting(question, reopened);
+  const { record, current, isReopened, isBusy, request } = consulting;
+  const isBlocked = !question || isBusy;
+
+  const numbers = question ? (
+    <ShotNumbers
+      shot={question}
+      bagClub={isReopened && current ? current.bagClub : bagClubFor(question, clubs)}
+    />
+  ) : (
+    <NoAnswer problem={problem} height={SHOT_NUMBERS_HEIGHT} />
+  );
+
+  return (
+    <>
+      {current && consulting.isShowingOutcome ? (
+        <ConsultPage consult={current} consulting={consulting} />
+      ) : (
+        <Page
+          title="AI Caddy"
+          accessory={
+            <Button look="compact" label="New shot" onPress={() => startNewShot('caddy')} />
+          }
+          pinned={numbers}
+          problem={consulting.problem}
+          actions={
+            <>
+              <Button
+                look="secondary"
+                label="Save"
+                disabled={isBlocked}
+                onPress={() => request('save')}
+              />
+              {current?.status === 'answered' ? (
+                <Button label="Show answer" onPress={consulting.showOutcome} />
+              ) : (
+                <AskButton label="Ask" disabled={isBlocked} onPress={() => request('ask')} />
+              )}
+            </>
+          }
+        >
+          <EditingBar record={isReopened ? record : null} />
+          <CaddyFields values={values} change={change} />
+        </Page>
+      )}
+      <ConsultPrompt consulting={consulting} />
+    </>
+  );
+}

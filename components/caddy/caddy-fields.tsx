@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ChoiceStrip } from '@/components/ui/choice-strip';
+import { Labeled } from '@/components/ui/labeled';
+import { Pair } from '@/components/ui/pair';
+import { Stepper } from '@/components/ui/stepper';
+import { TextField } from '@/components/ui/text-field';
+import { Type } from '@/components/ui/type';
+import { CADDY_LABELS, type CaddyValues } from '@/lib/forms/caddy-form';
+import type { LiveForm } from '@/lib/forms/use-live-form';
+import { LIES, TERRAINS } from '@/lib/golf/conditions';
+import { LIMITS, RANGES } from '@/lib/golf/ranges';
+import { ELEVATION_DIRECTIONS } from '@/lib/words/amounts';
+import { choiceWords, WIND_WORDS } from '@/lib/words/caddy-words';
+
+import { PinGrid } from './pin-grid';
+import { WindDial } from './wind-dial';
+
+const LIE_CHOICES = LIES.map((value) => ({ value, label: choiceWords(value) }));
+const TERRAIN_CHOICES = TERRAINS.map((value) => ({ value, label: choiceWords(value) }));
+
+export function CaddyFields({
+  values,
+  change,
+}: Omit<LiveForm<CaddyValues>, 'isEdited'>): ReactElement {
+  return (
+    <>
+      <Pair>
+        <Stepper
+          label={CADDY_LABELS.distanceYd}
+          range={RANGES.distanceYd}
+          value={values.distanceYd}
+          onChange={(distanceYd) => change({ distanceYd })}
+        />
+        <Stepper
+          label={CADDY_LABELS.windMph}
+          range={RANGES.windMph}
+          value={values.windMph}
+          onChange={(windMph) => change({ windMph })}
+        />
+      </Pair>
+      <Labeled label="Lie">
+        <ChoiceStrip
+          label="Lie"
+          choices={LIE_CHOICES}
+          value={values.lie}
+          onChange={(lie) => change({ lie })}
+        />
+      </Labeled>
+      <Labeled label="Terrain underfoot">
+        <ChoiceStrip
+          label="Terrain"
+          choices={TERRAIN_CHOICES}
+          value={values.terrain}
+          onChange={(terrain) => change({ terrain })}
+        />
+      </Labeled>
+      <Pair>
+        <Labeled label="Wind direction">
+          <WindDial value={values.windDir} onChange={(windDir) => change({ windDir })} />
+          <Type variant="link" style={styles.chosen}>
+            {WIND_WORDS[values.windDir]}
+          </Type>
+        </Labeled>
+        <Labeled label="Pin">
+          <PinGrid value={values.pinPosition} onChange={(pinPosition) => change({ pinPosition })} />
+          <Type variant="link" style={styles.chosen}>
+            {choiceWords(values.pinPosition)}
+          </Type>
+        </Labeled>
+      </Pair>
+      <Pair>
+        <Stepper
+          label={CADDY_LABELS.elevationYd}
+          range={RANGES.elevationYd}
+          directions={ELEVATION_DIRECTIONS}
+          value={values.elevationYd}
+          onChange={(elevationYd) => change({ elevationYd })}
+        />
+        <TextField
+          label="Notes"
+          placeholder="Anything else?"
+          multiline
+          limit={LIMITS.noteLength}
+          value={values.notes}
+          onChangeText={(notes) => change({ notes })}
+        />
+      </Pair>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chosen: { textAlign: 'center' } });

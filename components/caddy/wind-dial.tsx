@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { optionInk } from '@/components/ui/option-tile';
+import { ink } from '@/constants/theme';
+import { windDegrees, type WindDirection } from '@/lib/golf/conditions';
+import { WIND_WORDS } from '@/lib/words/caddy-words';
+
+import { GridCell, gridStyles } from './grid-cell';
+
+/** In reading order, with the golfer in the middle and the target at the top. */
+const CELLS: (WindDirection | null)[] = [
+  'head_left',
+  'head',
+  'head_right',
+  'left',
+  null,
+  'right',
+  'tail_left',
+  'tail',
+  'tail_right',
+];
+/** Draws a corner cell's arrow in onto the ring. */
+const CORNER_INSET = 20;
+
+interface WindDialProps {
+  value: WindDirection;
+  onChange: (value: WindDirection) => void;
+}
+
+/** Eight arrows that blow toward the golfer. */
+export function WindDial({ value, onChange }: WindDialProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Wind direction" style={[gridStyles.grid, styles.dial]}>
+      {CELLS.map((direction) => {
+        if (!direction) {
+          return (
+            <View key="golfer" style={gridStyles.cell}>
+              <Icon name="flag" size={14} color={ink.pine} />
+              <View style={styles.line} />
+              <View style={styles.ball} />
+            </View>
+          );
+        }
+        const degrees = windDegrees(direction);
+        const inset = degrees % 90 === 0 ? 0 : CORNER_INSET;
+        return (
+          <GridCell
+            key={direction}
+            label={WIND_WORDS[direction]}
+            isChosen={direction === value}
+            markStyle={{ transform: [{ rotate: `${degrees}deg` }, { translateY: inset }] }}
+            onPress={() => onChange(direction)}
+          >
+            <Icon name="arrow-down" size={20} color={optionInk(direction === value)} />
+          </GridCell>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: { borderRadius: 999, backgroundColor: ink.recess },
+  line: { width: 1, height: 12, marginVertical: 2, backgroundColor: ink.outline },
+  ball: {
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    borderWidth: 1,
+    borderColor: ink.second,
+    backgroundColor: ink.card,
+  },
+});
