@@ -1,0 +1,60 @@
+import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
+import { Fraunces_700Bold } from '@expo-google-fonts/fraunces/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { loadAsync } from 'expo-font';
+import { hide } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Toast } from '@/components/ui/toast';
+import { COLUMN_WIDTH, ink, serif } from '@/constants/theme';
+import { openData } from '@/lib/data/lifecycle';
+
+import { Navigator } from './navigator';
+import { RecoveryBoundary } from './recovery-boundary';
+
+const FONTS = {
+  [serif.medium]: Fraunces_500Medium,
+  [serif.bold]: Fraunces_700Bold,
+  ...Feather.font,
+};
+
+export function AppRoot(): ReactElement | null {
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    void Promise.allSettled([openData(), loadAsync(FONTS)]).then(() => {
+      setReady(true);
+      hide();
+    });
+  }, []);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <SafeAreaProvider>
+        <View style={styles.column}>
+          <RecoveryBoundary>
+            <Navigator />
+            <Toast />
+          </RecoveryBoundary>
+        </View>
+      </SafeAreaProvider>
+      <StatusBar style="dark" />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: ink.recess },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    backgroundColor: ink.page,
+  },
+});

@@ -1,0 +1,38 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { ClubsSection } from '@/components/calibration/clubs-section';
+import { PutterSection } from '@/components/calibration/putter-section';
+import { StoredStepper } from '@/components/settings/stored-stepper';
+import { Page } from '@/components/ui/page';
+import { Section } from '@/components/ui/section';
+import { Type } from '@/components/ui/type';
+import type { Routes } from '@/constants/routes';
+import { useOpenShots } from '@/lib/data/open-shots';
+import { changeSettings, useProfile } from '@/lib/data/profile';
+import { RANGES } from '@/lib/golf/ranges';
+
+export function CalibrationScreen({
+  route,
+}: BottomTabScreenProps<Routes, 'Calibration'>): ReactElement {
+  const { settings, putter } = useProfile();
+  const era = useOpenShots((shots) => shots.era);
+  const clubsFirst = route.params?.clubsFirst ?? false;
+
+  return (
+    <Page key={era} title="Calibration" hasBack>
+      {clubsFirst && <ClubsSection />}
+      <Section title="Pacing">
+        <Type variant="small">Walk ten ordinary steps, measure them and divide by ten.</Type>
+        <StoredStepper
+          label="Step length"
+          range={RANGES.stepLengthFt}
+          stored={settings.stepLengthFt}
+          onStore={(stepLengthFt) => changeSettings({ stepLengthFt })}
+        />
+      </Section>
+      <PutterSection key={putter?.updatedAt} />
+      {!clubsFirst && <ClubsSection />}
+    </Page>
+  );
+}

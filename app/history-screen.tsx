@@ -1,0 +1,43 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { HistoryList } from '@/components/history/history-list';
+import { UnreadableNotice } from '@/components/records/unreadable-notice';
+import { ChoiceStrip } from '@/components/ui/choice-strip';
+import { Page } from '@/components/ui/page';
+import { ink, space } from '@/constants/theme';
+import { loadHistory, TOOLS, useHistory } from '@/lib/data/history';
+import type { Tool } from '@/lib/data/records';
+import { TOOL_NAMES } from '@/lib/words/record-words';
+
+const FILTERS = [
+  { value: null, label: 'All' },
+  ...TOOLS.map((tool) => ({ value: tool, label: TOOL_NAMES[tool] })),
+];
+
+export function HistoryScreen(): ReactElement {
+  const { records, unreadable } = useHistory();
+  const [tool, setTool] = useState<Tool | null>(null);
+
+  useEffect(() => {
+    void loadHistory();
+  }, []);
+
+  return (
+    <Page title="History" hasBack isList>
+      <View style={styles.top}>
+        <ChoiceStrip label="Filter by tool" choices={FILTERS} value={tool} onChange={setTool} />
+        <UnreadableNotice count={unreadable} />
+      </View>
+      {records ? (
+        <HistoryList records={records} tool={tool} />
+      ) : (
+        <ActivityIndicator aria-label="Loading History" color={ink.pine} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.sm, paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: 12 },
+});

@@ -1,0 +1,86 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { TOOL_ICONS } from '@/components/ui/tool-icons';
+import type { Routes } from '@/constants/routes';
+import { ink, serif } from '@/constants/theme';
+import type { Tool } from '@/lib/data/records';
+import { TOOL_NAMES } from '@/lib/words/record-words';
+
+import { ApproachScreen } from './approach-screen';
+import { CaddyScreen } from './caddy-screen';
+import { CalibrationScreen } from './calibration-screen';
+import { ChipScreen } from './chip-screen';
+import { HistoryScreen } from './history-screen';
+import { HomeScreen } from './home-screen';
+import { PuttScreen } from './putt-screen';
+import { SettingsScreen } from './settings-screen';
+
+const TAB_BAR_HEIGHT = 56;
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: ink.page, card: ink.card, border: ink.hairline },
+};
+const OFF_THE_BAR: BottomTabNavigationOptions = {
+  tabBarButton: () => null,
+  tabBarItemStyle: { display: 'none' },
+};
+
+// Phones have this on already. On the web it keeps the keyboard's focus out of hidden tabs.
+enableScreens();
+
+const Tabs = createBottomTabNavigator<Routes>();
+
+export function Navigator(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    // Dismissing the keyboard blurs the field, which checks and keeps what was typed.
+    <NavigationContainer theme={THEME} onStateChange={() => Keyboard.dismiss()}>
+      <Tabs.Navigator
+        backBehavior="history"
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: ink.pine,
+          tabBarInactiveTintColor: ink.caption,
+          tabBarLabelPosition: 'below-icon',
+          tabBarAllowFontScaling: false,
+          tabBarLabelStyle: styles.label,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        }}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} options={tab('Home', 'home')} />
+        <Tabs.Screen name="Putt" component={PuttScreen} options={toolTab('putt')} />
+        <Tabs.Screen name="Chip" component={ChipScreen} options={toolTab('chip')} />
+        <Tabs.Screen name="Approach" component={ApproachScreen} options={toolTab('approach')} />
+        <Tabs.Screen name="Caddy" component={CaddyScreen} options={toolTab('caddy')} />
+        <Tabs.Screen name="History" component={HistoryScreen} options={OFF_THE_BAR} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} options={OFF_THE_BAR} />
+        <Tabs.Screen name="Calibration" component={CalibrationScreen} options={OFF_THE_BAR} />
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function tab(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }) => <Icon name={icon} size={21} color={color} />,
+  };
+}
+
+function toolTab(tool: Tool): BottomTabNavigationOptions {
+  return tab(TOOL_NAMES[tool], TOOL_ICONS[tool]);
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: serif.medium, fontWeight: 'normal', fontSize: 11, lineHeight: 15 },
+});

@@ -1,0 +1,52 @@
+import { Component, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/row';
+import { Type } from '@/components/ui/type';
+import { space } from '@/constants/theme';
+import { reportCrash } from '@/lib/crash/reports';
+import { closeAllShots } from '@/lib/data/open-shots';
+
+interface BoundaryState {
+  hasFailed: boolean;
+}
+
+/** Turns a render error into a way back, in place of a blank screen. */
+export class RecoveryBoundary extends Component<{ children: ReactNode }, BoundaryState> {
+  state: BoundaryState = { hasFailed: false };
+
+  static getDerivedStateFromError(): BoundaryState {
+    return { hasFailed: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    reportCrash(error, 'render');
+  }
+
+  private readonly restart = (): void => {
+    closeAllShots();
+    this.setState({ hasFailed: false });
+  };
+
+  render(): ReactNode {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <View role="main" style={styles.page}>
+        <Type variant="title" role="heading">
+          Something went wrong
+        </Type>
+        <Type>
+          Everything you saved is safe. A shot that you had not saved will need entering again.
+        </Type>
+        <Row>
+          <Button label="Back to Home" onPress={this.restart} />
+        </Row>
+      </View>
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', gap: space.md, padding: space.lg },
+});

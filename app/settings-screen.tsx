@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+
+import { PrivacySettings } from '@/components/settings/privacy-settings';
+import { StoredStepper } from '@/components/settings/stored-stepper';
+import { Labeled } from '@/components/ui/labeled';
+import { ListRow } from '@/components/ui/list-row';
+import { Page } from '@/components/ui/page';
+import { Section } from '@/components/ui/section';
+import { Segmented } from '@/components/ui/segmented';
+import { Type } from '@/components/ui/type';
+import { useGoTo } from '@/components/ui/use-go-to';
+import { useWrite } from '@/components/ui/use-write';
+import { setTodayStimp, useOpenShots } from '@/lib/data/open-shots';
+import { changeSettings, useProfile, type SettingsChange } from '@/lib/data/profile';
+import { RANGES } from '@/lib/golf/ranges';
+
+const HAND_CHOICES = [
+  { value: 'right', label: 'Right-handed' },
+  { value: 'left', label: 'Left-handed' },
+] as const;
+
+const UNIT_CHOICES = [
+  { value: 'imperial', label: 'Yards and feet' },
+  { value: 'metric', label: 'Meters' },
+] as const;
+
+export function SettingsScreen(): ReactElement {
+  const settings = useProfile((profile) => profile.settings);
+  const era = useOpenShots((shots) => shots.era);
+  const { attempt, problem } = useWrite();
+  const goTo = useGoTo();
+  const change = (patch: SettingsChange): void => void attempt(() => changeSettings(patch));
+
+  async function storeStimp(defaultStimp: number): Promise<void> {
+    await changeSettings({ defaultStimp });
+    setTodayStimp(null);
+  }
+
+  return (
+    <Page title="Settings" hasBack problem={problem}>
+      <ListRow
+        title="Calibration"
+        detail="Step length, putter and club distances"
+        onPress={() => goTo('Calibration')}
+      />
+      <Labeled label="Handedness">
+        <Segmented
+          label="Handedness"
+          choices={HAND_CHOICES}
+          value={settings.handedness}
+          onChange={(handedness) => change({ handedness })}
+        />
+      </Labeled>
+      <Labeled label="Units">
+        <Segmented
+          label="Units"
+          choices={UNIT_CHOICES}
+          value={settings.units}
+          onChange={(units) => change({ units })}
+        />
+      </Labeled>
+      <StoredStepper
+        key={era}
+        label="Default stimp"
+        range={RANGES.stimp}
+        stored={settings.defaultStimp}
+        onStore={storeStimp}
+      />
+      <PrivacySettings onChange={change} />
+      <Section title="Rules of Golf">
+        <Type>
+          Rule 4.3 bars a device’s advice on line and club during a round played under the Rules.
+          This app is for practice and casual play.
+        </Type>
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+
+import { EditingBar } from '@/components/records/editing-bar';
+import { SaveButton } from '@/components/records/save-button';
+import { useSaving } from '@/components/records/use-saving';
+import { Button } from '@/components/ui/button';
+import { NoAnswer } from '@/components/ui/no-answer';
+import { Page } from '@/components/ui/page';
+import { Pair } from '@/components/ui/pair';
+import { NumberStrip } from '@/components/ui/number-strip';
+import { Stepper } from '@/components/ui/stepper';
+import { startNewShot } from '@/lib/data/open-shots';
+import { useProfile } from '@/lib/data/profile';
+import type { ChipPlan } from '@/lib/data/records';
+import { CHIP_LABELS, chipValuesOf, evaluateChip, newChipValues } from '@/lib/forms/chip-form';
+import { useLiveForm } from '@/lib/forms/use-live-form';
+import { RANGES } from '@/lib/golf/ranges';
+import { SLOPE_DIRECTIONS } from '@/lib/words/amounts';
+
+import { CHIP_ANSWER_HEIGHT, ChipAnswer } from './chip-answer';
+import { TechniqueCard } from './technique-card';
+
+export function ChipCalculator({ reopened }: { reopened: ChipPlan | null }): ReactElement {
+  const { settings, clubs } = useProfile();
+  const { values, isEdited, change } = useLiveForm(() =>
+    reopened ? chipValuesOf(reopened) : newChipValues(settings.units),
+  );
+  const { value: plan, problem } =
+    reopened && !isEdited ? { value: reopened, problem: undefined } : evaluateChip(values, clubs);
+  const saving = useSaving(plan, reopened);
+
+  return (
+    <Page
+      title="Chip"
+      pinned={
+        plan ? (
+          <ChipAnswer plan={plan} />
+        ) : (
+          <NoAnswer problem={problem} height={CHIP_ANSWER_HEIGHT} />
+        )
+      }
+      actions={
+        <>
+          <Button look="secondary" label="Next chip" onPress={() => startNewShot('chip')} />
+          <SaveButton saving={saving} />
+        </>
+      }
+    >
+      <EditingBar record={reopened} />
+      <Pair>
+        <Stepper
+          label={CHIP_LABELS.carryYd}
+          range={RANGES.chipCarryYd}
+          value={values.carryYd}
+          onChange={(carryYd) => change({ carryYd })}
+        />
+        <Stepper
+          label={CHIP_LABELS.rollYd}
+          range={RANGES.chipRollYd}
+          value={values.rollYd}
+          onChange={(rollYd) => change({ rollYd })}
+        />
+      </Pair>
+      <NumberStrip
+        label={CHIP_LABELS.slopePct}
+        range={RANGES.slopePct}
+        directions={SLOPE_DIRECTIONS}
+        value={values.slopePct}
+        onChange={(slopePct) => change({ slopePct })}
+      />
+      {plan && <TechniqueCard technique={plan.technique} />}
+    </Page>
+  );
+}

@@ -1,0 +1,83 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DeleteSheet } from '@/components/ui/delete-sheet';
+import { Type } from '@/components/ui/type';
+import { useGoTo } from '@/components/ui/use-go-to';
+import { TOOL_ROUTES } from '@/constants/routes';
+import { space } from '@/constants/theme';
+import { deleteRecord } from '@/lib/data/lifecycle';
+import { reopenRecord } from '@/lib/data/open-shots';
+import { useUnits } from '@/lib/data/profile';
+import type { SavedRecord, Tool } from '@/lib/data/records';
+import { dotted } from '@/lib/words/amounts';
+import { savedOn, summarizeRecord, TOOL_NAMES } from '@/lib/words/record-words';
+
+import { HistoryRow } from './history-row';
+
+const FOLLOWS_DATA = { disabled: true };
+
+interface HistoryListProps {
+  records: readonly SavedRecord[];
+  /** Shows one tool's records, or with null all of them. */
+  tool: Tool | null;
+}
+
+export function HistoryList({ records, tool }: HistoryListProps): ReactElement {
+  const list = useRef<FlashListRef<SavedRecord>>(null);
+  const units = useUnits();
+  const goTo = useGoTo();
+  const [doomed, setDoomed] = useState<SavedRecord | null>(null);
+
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [tool]);
+
+  function open(record: SavedRecord): void {
+    reopenRecord(record);
+    goTo(TOOL_ROUTES[record.kind]);
+  }
+
+  return (
+    <>
+      <FlashList
+        testID="history-list"
+        ref={list}
+        data={tool ? records.filter(({ kind }) => kind === tool) : records}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={FOLLOWS_DATA}
+        renderItem={({ item }) => <HistoryRow record={item} onOpen={open} onDelete={setDoomed} />}
+        ListEmptyComponent={EmptyHistory}
+      />
+      {doomed && (
+        <DeleteSheet
+          title="Delete this read?"
+          detail={dotted(
+            TOOL_NAMES[doomed.kind],
+            summarizeRecord(doomed, units).result,
+            savedOn(doomed),
+          )}
+          onDelete={() => deleteRecord(doomed)}
+          onClose={() => setDoomed(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function EmptyHistory(): ReactElement {
+  return (
+    <View style={styles.empty}>
+      <Type variant="figure" style={styles.centered}>
+        No saved reads yet
+      </Type>
+      <Type variant="small" style={styles.centered}>
+        Tap Save in a tool, and the shot will be here.
+      </Type>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { gap: space.sm, padding: space.lg, paddingTop: 3 * space.xl },
+  centered: { textAlign: 'center' },
+});
