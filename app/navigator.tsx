@@ -1,10 +1,11 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 
@@ -35,7 +36,7 @@ const OFF_THE_BAR: BottomTabNavigationOptions = {
 };
 
 // Phones have this on already. On the web it keeps the keyboard's focus out of hidden tabs.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<Routes>();
 
@@ -46,6 +47,11 @@ export function Navigator(): ReactElement {
     <NavigationContainer theme={THEME} onStateChange={() => Keyboard.dismiss()}>
       <Tabs.Navigator
         backBehavior="history"
+        tabBar={(props) => (
+          <View role="navigation">
+            <BottomTabBar {...props} />
+          </View>
+        )}
         screenOptions={{
           headerShown: false,
           tabBarActiveTintColor: ink.pine,

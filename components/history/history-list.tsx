@@ -40,7 +40,6 @@ export function HistoryList({ records, tool }: HistoryListProps): ReactElement {
   return (
     <>
       <FlashList
-        testID="history-list"
         ref={list}
         data={tool ? records.filter(({ kind }) => kind === tool) : records}
         keyExtractor={({ id }) => id}

@@ -71,6 +71,7 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
       <ScrollView
         ref={scroller}
         horizontal
+        tabIndex={0}
         role="radiogroup"
         aria-label={name}
         showsHorizontalScrollIndicator={false}

@@ -1,0 +1,73 @@
+import NetInfo, { useNetInfo } from '@react-native-community/netinfo';
+import { screen } from '@testing-library/react-native';
+
+import { caddyService } from '@/lib/caddy/service';
+import { STAND_IN_ANSWER, standInCaddy } from '@/lib/caddy/stand-in';
+import { freshInstall, storedRecords } from '@/test-support/fresh-data';
+import { button, choose, launch, relaunch, tap } from '@/test-support/screen';
+
+const ask = jest.spyOn(caddyService, 'ask');
+const answerWith = (switches) => ask.mockImplementation(standInCaddy(switches).ask);
+
+beforeEach(async () => {
+  freshInstall();
+  ask.mockReset();
+  answerWith({});
+  jest.mocked(useNetInfo).mockReturnValue({ isConnected: null, isInternetReachable: false });
+  await launch();
+  await tap(/^AI Caddy\./);
+});
+
+test('NetInfo is told never to ping a host', () => {
+  const [[{ reachabilityShouldRun }]] = jest.mocked(NetInfo.configure).mock.calls;
+  expect(reachabilityShouldRun()).toBe(false);
+});
+
+test('nothing is sent until the disclosure is accepted, and the answer reopens from History', async () => {
+  await tap('Ask', 'Not now');
+  expect(ask).not.toHaveBeenCalled();
+
+  await tap('Ask', 'Accept and ask');
+  await screen.findByText('Answered by Stand-in');
+  await relaunch();
+  await tap('History', /^AI Caddy · Answered/);
+  expect(screen.getByTestId('advice-mistake')).toHaveTextContent(STAND_IN_ANSWER.mistake, {
+    exact: false,
+  });
+});
+
+test('offline, Ask is disabled and the phone still works the shot out', async () => {
+  jest.mocked(useNetInfo).mockReturnValue({ isConnected: false });
+  await tap('New shot');
+  await choose('Deep rough');
+  expect(button('Ask: Needs internet')).toBeDisabled();
+  expect(screen.getByTestId('answer')).toHaveTextContent(/170 yd.*lie \+20/);
+});
+
+test('an error shows its message, and Retry reuses the record', async () => {
+  answerWith({ errorCode: 'refused' });
+  await tap('Ask', 'Accept and ask');
+  await screen.findByText('The stand-in reports refused.');
+
+  answerWith({ plainText: 'Just <b>hit</b> it.' });
+  await tap('Retry');
+  expect(await screen.findByTestId('advice-setup')).toHaveTextContent('SetupJust <b>hit</b> it.');
+  expect(screen.queryByText('Swing')).toBeNull();
+  expect(await storedRecords()).toMatchObject([{ status: 'answered' }]);
+});
+
+test('a changed shot never shows the old answer, and asking again keeps that answer', async () => {
+  await tap('Ask', 'Accept and ask');
+  await screen.findByText('Answered by Stand-in');
+  await tap('Edit shot');
+  expect(button('Show answer')).toBeEnabled();
+
+  await choose('Hardpan');
+  expect(screen.queryByRole('button', { name: 'Show answer' })).toBeNull();
+  await tap('Save');
+  await screen.findByText('Saved as a draft');
+  expect(await storedRecords()).toMatchObject([
+    { lie: 'hardpan', status: 'draft', setup: null },
+    { lie: 'fairway', status: 'answered' },
+  ]);
+});

@@ -1,0 +1,140 @@
+import { AWKWARD_TEXT } from '@/test-support/samples';
+
+import { expect, test } from './fixtures';
+import { Golfer } from './golfer';
+
+const CALCULATORS = [
+  { tool: 'Putt', table: 'puttReadings', field: 'Break' },
+  { tool: 'Chip', table: 'chipPlans', field: 'Roll' },
+  { tool: 'Approach', table: 'approachPlans', field: 'Elevation' },
+  { tool: 'AI Caddy', table: 'aiConsults', field: 'Distance' },
+] as const;
+
+for (const { tool, table, field } of CALCULATORS) {
+  for (const [units, otherUnits] of [
+    ['Yards and feet', 'Meters'],
+    ['Meters', 'Yards and feet'],
+  ] as const) {
+    test(`${tool} in ${units}: save, relaunch, reopen, edit, delete`, async ({ golfer }) => {
+      const save = async (note) => {
+        if (tool === 'AI Caddy') await golfer.type({ Notes: note });
+        if (tool === 'Putt') await golfer.tap('Calculate');
+        await (tool === 'AI Caddy' ? golfer.tap('Save') : golfer.save(note));
+        await expect
+          .poll(async () => JSON.stringify(await golfer.storedRows(table)))
+          .toContain(JSON.stringify(note));
+      };
+      const reopen = async () => {
+        await golfer.relaunch();
+        await golfer.open('History');
+        await golfer.rows.click();
+        if (tool === 'Putt') await golfer.tap('Adjust');
+      };
+
+      await golfer.useUnits(units);
+      await golfer.open(tool);
+      await golfer.type({ [field]: 17 });
+      await save(AWKWARD_TEXT);
+      const [{ updatedAt, note, notes, ...saved }] = (await golfer.storedRows(table)) as [
+        Record<string, unknown>,
+      ];
+
+      await golfer.useUnits(otherUnits);
+      await golfer.open('History');
+      await expect(golfer.rows).toContainText(AWKWARD_TEXT);
+      await reopen();
+      await save('Other units');
+      expect(await golfer.storedRows(table)).toMatchObject([saved]);
+
+      await golfer.useUnits(units);
+      await reopen();
+      await expect(golfer.field(field)).toHaveValue('17');
+      await golfer.type({ [field]: 21 });
+      await save('Edited');
+      await reopen();
+      await expect(golfer.field(field)).toHaveValue('21');
+      expect(await golfer.storedRows(table)).toMatchObject([
+        { id: saved.id, createdAt: saved.createdAt },
+      ]);
+
+      await golfer.open('History');
+      await golfer.tap(/^Delete/);
+      await golfer.finishSheet('Delete');
+      expect(await golfer.storedRows(table)).toEqual([]);
+      await golfer.open(tool);
+      await expect(golfer.view).not.toContainText('Editing');
+    });
+  }
+}
+
+test('a reopened putt ignores a new step length and calibration', async ({ golfer }) => {
+  await golfer.setUp();
+  await golfer.open('Putt');
+  await golfer.tap('Calculate');
+  await golfer.save();
+  await golfer.open('Calibration');
+  await golfer.type({ 'Step length': 2 });
+  await golfer.calibratePutter(12, 10);
+
+  await golfer.open('History');
+  await golfer.rows.click();
+  await expect(golfer.figure('Measured')).toContainText('15 ft');
+  await expect(golfer.figure('Stroke')).toContainText('7 in');
+});
+
+test('two tabs keep each other’s saves, and see them', async ({ golfer, context, appUrl }) => {
+  const other = new Golfer(await context.newPage());
+  await other.launch(appUrl);
+  for (const each of [golfer, other]) await each.open('Calibration');
+  await golfer.addClub('First', 100);
+  await other.addClub('Second', 110);
+  await expect(golfer.button('Delete Second')).toBeVisible();
+  expect(await golfer.storedRows('clubYardages')).toMatchObject([
+    { name: 'First' },
+    { name: 'Second' },
+  ]);
+});
+
+test('a full store refuses the save and keeps the form', async ({ golfer, page }) => {
+  await page.evaluate(() => {
+    for (let size = 4_000_000, n = 0; size >= 1; n++) {
+      try {
+        localStorage.setItem(`filler${n}`, 'x'.repeat(size));
+      } catch {
+        size = Math.floor(size / 2);
+      }
+    }
+  });
+  await golfer.open('Chip');
+  await golfer.tap('Save');
+  await golfer.type({ Note: 'Keep me' });
+  await golfer.tap('Save');
+  await expect(golfer.view).toContainText('Storage is full');
+  await expect(golfer.field('Note')).toHaveValue('Keep me');
+
+  await page.evaluate(() => localStorage.clear());
+  await golfer.finishSheet('Save');
+  expect(await golfer.storedRows('chipPlans')).toMatchObject([{ note: 'Keep me' }]);
+});
+
+test('Delete all data clears every key, the consent and the open forms', async ({ golfer }) => {
+  await golfer.setUp();
+  await golfer.type({ Backstroke: 30 });
+  await golfer.open('AI Caddy');
+  await golfer.askFirstTime();
+  await golfer.open('Chip');
+  await golfer.type({ Carry: 33 });
+  await golfer.save();
+
+  await golfer.open('Settings');
+  await golfer.tap('Delete all data');
+  await golfer.finishSheet('Delete');
+  expect(await golfer.stored()).toEqual({});
+  await golfer.open('Calibration');
+  await expect(golfer.field('Backstroke')).toHaveValue('8');
+  await golfer.open('Chip');
+  await expect(golfer.field('Carry')).toHaveValue('5');
+  await golfer.open('AI Caddy');
+  await golfer.tap('Ask');
+  await expect(golfer.view).toContainText('Before you ask');
+});

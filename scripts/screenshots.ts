@@ -1,0 +1,72 @@
+import { readFileSync } from 'node:fs';
+
+import { chromium, type Browser } from '@playwright/test';
+
+import { ink } from '@/constants/theme';
+import { Golfer } from '@/e2e/golfer';
+import { enlargeType } from '@/e2e/large-type';
+import { tour } from '@/e2e/tour';
+
+import { findBrowser } from './browser';
+import { serveBuild } from './serve-build';
+
+const FOLDER = 'dist/screenshots';
+const PHONES = [
+  { width: 390, height: 844, typeScale: 1 },
+  { width: 360, height: 640, typeScale: 1 },
+  { width: 320, height: 568, typeScale: 1 },
+  { width: 320, height: 568, typeScale: 2 },
+];
+const IN_THE_README = ['putt', 'putt-read', 'approach-uphill', 'caddy-form', 'caddy-answer'];
+const GLIDE_AND_SCROLL_MS = 600;
+
+/** Pictures every scene of the tour on each phone, and lays a few side by side for the README. */
+async function takeScreenshots(): Promise<void> {
+  const server = await serveBuild();
+  const browser = await chromium.launch({ executablePath: findBrowser() });
+  try {
+    await Promise.all(PHONES.map((phone) => pictureTour(browser, server.url, phone)));
+    await layOut(browser);
+  } finally {
+    await browser.close();
+    server.stop();
+  }
+}
+
+async function pictureTour(
+  browser: Browser,
+  url: string,
+  phone: (typeof PHONES)[number],
+): Promise<void> {
+  const { typeScale, ...viewport } = phone;
+  const page = await browser.newPage({
+    viewport,
+    deviceScaleFactor: 2,
+    hasTouch: true,
+    isMobile: true,
+  });
+  if (typeScale > 1) await enlargeType(page, typeScale);
+  const golfer = new Golfer(page);
+  await golfer.launch(url);
+
+  const folder = `${FOLDER}/${viewport.width}x${viewport.height}${typeScale > 1 ? '-large-type' : ''}`;
+  await tour(golfer, async (scene) => {
+    await page.getByRole('status').getByText(/./).first().waitFor({ state: 'detached' });
+    await page.waitForTimeout(GLIDE_AND_SCROLL_MS);
+    await page.screenshot({ path: `${folder}/${scene}.png` });
+  });
+}
+
+async function layOut(browser: Browser): Promise<void> {
+  const images = IN_THE_README.map((scene) => {
+    const png = readFileSync(`${FOLDER}/390x844/${scene}.png`, 'base64');
+    return `<img src="data:image/png;base64,${png}" width="390" style="border-radius:24px">`;
+  });
+  const page = await browser.newPage();
+  await page.setContent(
+    `<main style="display:inline-flex;gap:20px;padding:20px;background:${ink.fringe}">${images.join('')}</main>`,
+  );
+  await page.locator('main').screenshot({ path: 'docs/screens.png' });
+}
+
+void takeScreenshots();

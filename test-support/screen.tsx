@@ -1,0 +1,52 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { AppRoot } from '@/app/app-root';
+
+import { killApp } from './fresh-data';
+
+export const button = (name: string | RegExp) => screen.getAllByRole('button', { name }).at(-1)!;
+export const field = (label: string) =>
+  screen
+    .getAllByLabelText(new RegExp(`^${label}( \\(.+\\))?$`))
+    .find(({ type }) => type === 'TextInput')!;
+
+export async function launch() {
+  await render(<AppRoot />);
+  await screen.findByRole('button', { name: 'History' });
+}
+
+export async function relaunch() {
+  await screen.unmount();
+  killApp();
+  await launch();
+}
+
+/** Taps each button in turn. Where a sheet is open, its button wins. */
+export async function tap(...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await press((await screen.findAllByRole('button', { name })).at(-1)!);
+  }
+}
+
+export async function choose(name: string | RegExp) {
+  await press(screen.getByRole('radio', { name }));
+}
+
+export async function openTab(name: string) {
+  await press(screen.getByLabelText(name));
+}
+
+export async function type(fields: Record<string, string | number>) {
+  for (const [label, value] of Object.entries(fields)) {
+    await fireEvent.changeText(field(label), String(value));
+    await fireEvent(field(label), 'blur');
+  }
+}
+
+/** Presses, and lets the reads and writes that the press began run to their end. */
+async function press(target: Parameters<typeof fireEvent.press>[0]) {
+  await act(async () => {
+    await fireEvent.press(target);
+    await new Promise(setImmediate);
+  });
+}
