@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -15,12 +16,18 @@ const FILTERS = [
   ...TOOLS.map((tool) => ({ value: tool, label: TOOL_NAMES[tool] })),
 ];
 
-export function HistoryScreen(): ReactElement {
+export function HistoryScreen(): ReactElement | null {
+  // Out of sight, every row measures zero, and the list would mount them all to fill itself.
+  return useIsFocused() ? <HistoryPage /> : null;
+}
+
+function HistoryPage(): ReactElement {
   const { records, unreadable } = useHistory();
   const [tool, setTool] = useState<Tool | null>(null);
 
   useEffect(() => {
-    void loadHistory();
+    const loaded = useHistory.getState();
+    if (!loaded.records || loaded.unreadable > 0) void loadHistory();
   }, []);
 
   return (

@@ -33,7 +33,7 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, Boundar
     if (!this.state.hasFailed) return this.props.children;
     return (
       <View role="main" style={styles.page}>
-        <Type variant="title" role="heading">
+        <Type variant="title" role="heading" aria-level={1}>
           Something went wrong
         </Type>
         <Type>

@@ -1,4 +1,4 @@
-import { AWKWARD_TEXT } from '@/test-support/samples';
+import { AWKWARD_TEXT, samplePages } from '@/test-support/samples';
 
 import { expect, test } from './fixtures';
 import { Golfer } from './golfer';
@@ -137,4 +137,18 @@ test('Delete all data clears every key, the consent and the open forms', async (
   await golfer.open('AI Caddy');
   await golfer.tap('Ask');
   await expect(golfer.view).toContainText('Before you ask');
+});
+
+test('a long History mounts a screenful of rows, also after it has been out of sight', async ({
+  golfer,
+  page,
+}) => {
+  await page.evaluate((pages) => void Object.assign(localStorage, pages), samplePages(600));
+  await golfer.open('History');
+  await golfer.rows.first().waitFor();
+  await golfer.open('Chip');
+  await golfer.save('Newest');
+  await golfer.open('History');
+  await expect(golfer.rows.filter({ hasText: 'Newest' })).toBeInViewport();
+  expect(await page.getByTestId('history-row').count()).toBeLessThan(40);
 });

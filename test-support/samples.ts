@@ -1,6 +1,8 @@
 import type { Question } from '@/lib/caddy/contract';
+import { encodePage, pageKey } from '@/lib/data/pages';
 import { FIRST_RUN_SETTINGS } from '@/lib/data/profile-schemas';
 import type { SavedRecord } from '@/lib/data/records';
+import { TABLES } from '@/lib/data/tables';
 import { evaluateApproach } from '@/lib/forms/approach-form';
 import { evaluateChip } from '@/lib/forms/chip-form';
 import { evaluatePutt, newPuttValues } from '@/lib/forms/putt-form';
@@ -72,4 +74,17 @@ export function sampleRecord(n: number): SavedRecord {
     errorCode: null,
     errorMessage: null,
   };
+}
+
+/** The keys and values of a store that holds the first `count` samples. */
+export function samplePages(count: number): Record<string, string> {
+  const pages = new Map<string, SavedRecord[]>();
+  for (let n = 0; n < count; n++) {
+    const record = sampleRecord(n);
+    const key = pageKey(TABLES[record.kind], record.id);
+    pages.set(key, [...(pages.get(key) ?? []), record]);
+  }
+  return Object.fromEntries(
+    [...pages].map(([key, rows]) => [key, encodePage({ rows, unreadable: [] })]),
+  );
 }

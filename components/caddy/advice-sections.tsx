@@ -23,7 +23,7 @@ export function AdviceSections({ consult }: { consult: AiConsult }): ReactElemen
             testID={`advice-${name}`}
             style={[styles.section, isMistake && styles.mistake]}
           >
-            <Type variant="caption" role="heading" color={ink.pine}>
+            <Type variant="caption" role="heading" aria-level={2} color={ink.pine}>
               {SECTION_TITLES[name]}
             </Type>
             <Type variant={isMistake ? 'heading' : 'body'} selectable>

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ink, serif, space, TOUCH_SIZE } from '@/constants/theme';
@@ -15,6 +15,7 @@ import { Row } from './row';
 import { Type } from './type';
 import { useNumberField, type NumberFieldProps } from './use-number-field';
 import { useSlide } from './use-slide';
+import { useSteady } from './use-steady';
 import { useViewport } from './use-viewport';
 
 const TILE = { width: 48, height: 48, gap: 6 };
@@ -26,7 +27,7 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
   const { label, hint, range, value, directions, onChange } = props;
   const { name, units, unit, input, problem } = useNumberField(props);
   const { width, fontScale } = useViewport();
-  const values = thumbValues(range, units);
+  const values = useMemo(() => thumbValues(range, units), [range, units]);
   const tileWidth = TILE.width * fontScale;
   const pitch = tileWidth + TILE.gap;
   const leadIn = (width - tileWidth) / 2;
@@ -37,15 +38,10 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
     onSlide: (stop) => onChange(values[stop] ?? (stop < 0 ? range.min : range.max), 'thumb'),
   });
 
-  // Tiles reach the latest handler through a ref, so a change redraws two of them, not all.
-  const pick = useRef<(picked: number) => void>(null);
-  useEffect(() => {
-    pick.current = (picked) => {
-      release();
-      onChange(picked, 'thumb');
-    };
+  const onPick = useSteady((picked: number) => {
+    release();
+    onChange(picked, 'thumb');
   });
-  const onPick = (picked: number): void => pick.current?.(picked);
 
   return (
     <View>

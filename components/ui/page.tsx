@@ -54,7 +54,7 @@ export function Page(props: PageProps): ReactElement {
               onPress={() => navigation.goBack()}
             />
           )}
-          <Type variant="title" role="heading">
+          <Type variant="title" role="heading" aria-level={1}>
             {title}
           </Type>
         </View>

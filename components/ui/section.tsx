@@ -8,7 +8,7 @@ import { Type } from './type';
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.section}>
-      <Type variant="heading" role="heading" color={ink.pine}>
+      <Type variant="heading" role="heading" aria-level={2} color={ink.pine}>
         {title}
       </Type>
       {children}

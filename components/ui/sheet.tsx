@@ -35,7 +35,7 @@ export function Sheet(props: SheetProps): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
           <FieldScroll>
-            <Type variant="figure" role="heading">
+            <Type variant="figure" role="heading" aria-level={2}>
               {title}
             </Type>
             {children}

@@ -6,6 +6,8 @@ import { DISPLAY_TYPE, ink, serif } from '@/constants/theme';
 interface TypeProps extends TextProps {
   variant?: keyof typeof styles;
   color?: string;
+  /** With role="heading". React Native's types leave it out, and only the web reads it. */
+  'aria-level'?: 1 | 2;
 }
 
 /** All of the app's text. */

@@ -1,22 +1,24 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { PressableProps } from 'react-native';
+
+import { useSteady } from './use-steady';
 
 const HOLD_MS = 300;
 const REPEAT_MS = 70;
 
 /** Press handlers that act once on a tap, and again and again while held. */
 export function useHoldRepeat(
-  act: (repeats: number) => void,
+  onAct: (repeats: number) => void,
 ): Pick<PressableProps, 'delayLongPress' | 'onPress' | 'onLongPress' | 'onPressOut'> {
   const [isHeld, setHeld] = useState(false);
-  const repeat = useEffectEvent(act);
+  const act = useSteady(onAct);
 
   useEffect(() => {
     if (!isHeld) return;
     let repeats = 0;
-    const timer = setInterval(() => repeat(++repeats), REPEAT_MS);
+    const timer = setInterval(() => act((repeats += 1)), REPEAT_MS);
     return () => clearInterval(timer);
-  }, [isHeld]);
+  }, [isHeld, act]);
 
   return {
     delayLongPress: HOLD_MS,
