@@ -106,6 +106,12 @@ describe('answering', () => {
     },
   );
 
+  test('a section left empty does not turn the rest into raw JSON', async () => {
+    const advice = { ...MODEL_ADVICE, swing: '' };
+    const { ask } = await start({}, says(JSON.stringify(advice)));
+    expect(await ask()).toMatchObject(advice);
+  });
+
   test('500 emoji are within the limits', async () => {
     const { ask } = await start();
     expect((await ask({ ...QUESTION, notes: '😀'.repeat(500) })).status).toBe(200);
@@ -163,6 +169,12 @@ describe('a failing model', () => {
     ['401', fails(401), 502, 'model_error'],
     ['a redirect', fails(307, { Location: '/elsewhere' }), 502, 'model_error'],
     ['an empty answer', says(' '), 502, 'model_error'],
+    [
+      'four empty sections',
+      says('{"setup":"","swing":"","club":"","mistake":""}'),
+      502,
+      'model_error',
+    ],
     ['no completion', fails(200), 502, 'model_error'],
     ['an overlong answer', says('x'.repeat(9000)), 502, 'model_error'],
     ['a huge response', says('x'.repeat(600_000)), 502, 'model_error'],

@@ -19,6 +19,8 @@ interface LieCoaching extends Coaching {
   club?: string;
   /** The ball comes out with little spin. */
   runs?: boolean;
+  /** The longest shot worth trying, where the lie shortens it. */
+  reachYd?: number;
   /** The club where the green is too far away, if not an ordinary lay-up. */
   outOfReach?: string;
   /** The club for a feel shot. */
@@ -70,6 +72,7 @@ export const LIE_COACHING: Record<Lie, LieCoaching> = {
     mistake: 'Going long. The ball comes out hot, with little spin.',
   },
   deep_rough: {
+    reachYd: 165,
     runs: true,
     isSteep: true,
     setup: 'Open the face slightly and hold on firmly.',
@@ -80,6 +83,7 @@ export const LIE_COACHING: Record<Lie, LieCoaching> = {
     mistake: 'Letting the grass shut the face, which leaves it low and short.',
   },
   fairway_bunker: {
+    reachYd: 200,
     gripDown: true,
     setup: 'Dig your feet in a little.',
     swing: 'Keep your legs quiet and pick the ball off before the sand.',
@@ -98,7 +102,7 @@ export const LIE_COACHING: Record<Lie, LieCoaching> = {
   plugged: {
     isSteep: true,
     setup: 'Set the face square or slightly closed.',
-    swing: 'Hinge early and chop down just behind the ball, with little follow-through.',
+    swing: 'Hinge early and chop down just behind the ball.',
     wedge: 'Take a sand or gap wedge. It will come out low and run.',
     mistake: 'Expecting it to stop. Allow for extra run, and settle for getting out.',
   },
@@ -113,6 +117,7 @@ export const LIE_COACHING: Record<Lie, LieCoaching> = {
     mistake: 'Trying to scoop it out. Let it come out low.',
   },
   hardpan: {
+    ball: -1,
     isSteep: true,
     setup: 'Set your hands just ahead of the ball.',
     swing: 'Swing easily and strike slightly down, ball first.',

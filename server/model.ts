@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 
 import {
-  adviceLength,
   adviceSchema,
   asOneBlock,
-  MAX_REPLY_LENGTH,
+  isUsable,
   SECTIONS,
   type Advice,
   type Answer,
@@ -114,12 +113,11 @@ function adviceIn(body: string): Advice {
     throw new CaddyError('refused');
   }
 
-  const text = choice.message?.content?.trim();
-  if (!text) throw new CaddyError('model', '(empty answer)');
+  const text = choice.message?.content ?? '';
   const advice =
     parseJsonAs(adviceSchema, text) ??
     parseJsonAs(adviceSchema, CODE_FENCE.exec(text)?.[1] ?? '') ??
     asOneBlock(text);
-  if (adviceLength(advice) > MAX_REPLY_LENGTH) throw new CaddyError('model', '(answer too long)');
+  if (!isUsable(advice)) throw new CaddyError('model', '(answer empty or too long)');
   return advice;
 }

@@ -10,7 +10,7 @@ const CONTRADICTIONS = [
   [/grip down/, /Flex your knees/],
   [/steep|chop down|Hit down/, /rounder|travel up/],
   [/go longer/, /go shorter|land short|land it short|slow to stop/],
-  [/wider?st part of the fairway/, /this pin|Take the club you carry/],
+  [/widest part of the fairway/, /this pin|Take the club you carry/],
 ];
 
 test('every answer has four sections, suits either hand and never contradicts itself', () => {
@@ -44,4 +44,15 @@ test('it says that it cannot read notes, and never repeats them', () => {
   const answer = askRulebook({ ...QUESTION, notes: 'under a tree' });
   expect(answer.setup).toContain('cannot read your notes');
   expect(JSON.stringify(answer)).not.toContain('tree');
+});
+
+test('a long shot from deep rough is a lay-up, with no allowance for a distance it will not fly', () => {
+  const { setup, club } = askRulebook({
+    ...QUESTION,
+    lie: 'deep_rough',
+    distanceYd: 190,
+    windDir: 'left',
+  });
+  expect(club).toMatch(/^It plays about 215 yd. No long irons/);
+  expect(setup).toContain('Start it left of that');
 });

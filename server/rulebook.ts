@@ -21,7 +21,9 @@ export function askRulebook(question: Question): Answer {
   const shot: Shot = {
     ...question,
     ...estimate,
-    isInReach: estimate.playsLikeYd <= REACH_YD && !isLongSplash(question),
+    isInReach:
+      estimate.playsLikeYd <= (LIE_COACHING[question.lie].reachYd ?? REACH_YD) &&
+      !isLongSplash(question),
     wind: strongWind(estimate.adjustments.wind / question.distanceYd),
   };
 
@@ -58,9 +60,11 @@ function aim({ pinPosition, terrain, aimOffYd, isFeelShot, isInReach }: Shot): s
   else if (pinSide) target = `the middle of the green, not the ${pinSide} pin`;
 
   const side = aimOffYd > 0 ? 'right' : 'left';
+  // The allowance is for the whole distance, so a shot that stops short gets only its side.
+  const allowance = isInReach ? `about ${Math.abs(aimOffYd)} yd ${side}` : side;
   return sentences(
     `Your target is ${target}.`,
-    aimOffYd !== 0 && `Start it about ${Math.abs(aimOffYd)} yd ${side} of that for the wind.`,
+    aimOffYd !== 0 && `Start it ${allowance} of that for the wind.`,
     TERRAIN_COACHING[terrain]?.curves &&
       'The ball will drift to the low side of this slope, so shade your aim to the high side.',
   );

@@ -60,13 +60,13 @@ interface ArcPictureProps extends Size {
 
 /** The shot from the side, over its carry and roll bars. */
 export function ArcPicture({ sketch, isHeld, width, height }: ArcPictureProps): ReactElement {
-  const shape = useGlide(sketch, isHeld);
-  const pen = { shape, stroke: ink.pine, strokeWidth: 2 };
+  const glide = useGlide(sketch, isHeld);
+  const pen = { glide, stroke: ink.pine, strokeWidth: 2 };
 
   return (
     <Svg width={width} height={height}>
-      <GlidingPath shape={shape} draw={drawFairway} fill={ink.hairline} />
-      <GlidingPath shape={shape} draw={drawGreen} fill={ink.fringe} />
+      <GlidingPath glide={glide} draw={drawFairway} fill={ink.hairline} />
+      <GlidingPath glide={glide} draw={drawGreen} fill={ink.fringe} />
       <GlidingPath {...pen} testID="arc" draw={drawFlight} strokeWidth={2.5} />
       <GlidingPath {...pen} testID="flag" draw={drawRollAndFlag} fill={ink.pine} />
       <GlidingPath {...pen} draw={drawSpots} fill={ink.card} />

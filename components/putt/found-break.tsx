@@ -36,7 +36,7 @@ export function FoundBreak(props: FoundBreakProps): ReactElement {
         spokenLabel={spokenLabel}
         range={RANGES.breakIn}
         value={overrideIn ?? (foundIn === null ? NONE_FOUND : roundTo(foundIn, 0.1))}
-        onChange={(breakIn) => onOverride(breakIn)}
+        onChange={onOverride}
       />
       <View style={styles.status}>
         {overrideIn === null ? (

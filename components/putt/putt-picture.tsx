@@ -48,7 +48,7 @@ export function PuttPicture({
   width,
   height,
 }: PuttPictureProps): ReactElement {
-  const shape = useGlide(sketch);
+  const glide = useGlide(sketch);
   const [ballX = 0, ballY = 0] = sketch.line;
   const contours = CONTOURS.map((y) => `M0 ${y * height}q${width / 2} -14 ${width} 4`).join('');
 
@@ -56,24 +56,24 @@ export function PuttPicture({
     <View accessible role="img" aria-label={description}>
       <Svg width={width} height={height}>
         <Path d={contours} fill="none" stroke={ink.fringe} strokeOpacity={0.5} />
-        <GlidingPath shape={shape} draw={drawStartLine} stroke={ink.text} strokeDasharray="3 5" />
+        <GlidingPath glide={glide} draw={drawStartLine} stroke={ink.text} strokeDasharray="3 5" />
         <GlidingPath
           testID="putt-line"
-          shape={shape}
+          glide={glide}
           draw={drawLine}
           stroke={ink.pine}
           strokeWidth={3}
         />
-        <GlidingPath shape={shape} draw={drawMarks} stroke={ink.pine} strokeWidth={2} />
+        <GlidingPath glide={glide} draw={drawMarks} stroke={ink.pine} strokeWidth={2} />
         <GlidingPath
-          shape={shape}
+          glide={glide}
           draw={drawCup}
           fill={ink.text}
           stroke={ink.card}
           strokeWidth={1.5}
         />
         <GlidingPath
-          shape={shape}
+          glide={glide}
           draw={drawAim}
           fill={ink.card}
           stroke={ink.pine}

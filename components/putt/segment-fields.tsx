@@ -52,6 +52,8 @@ export function SegmentFields(props: SegmentFieldsProps): ReactElement {
     }));
   }
 
+  const override = (entry: Entry | null): void => edit({ overrideIn: entry });
+
   // A thumb keeps the total at 100. Typing sets only this one, so that three can be typed in turn.
   function editLength(length: Entry, method: EntryMethod): void {
     if (method === 'typed' || !isValid(length)) return edit({ lengthPct: length });
@@ -102,21 +104,23 @@ export function SegmentFields(props: SegmentFieldsProps): ReactElement {
           onChange={(entry) => edit({ breakIn: entry })}
         />
       ) : (
-        <View style={styles.bySlope}>
-          <NumberStrip
-            label="Side slope"
-            spokenLabel={named('Side slope')}
-            hint={isValid(sideSlopePct) ? slopeFeel(sideSlopePct) : null}
-            range={RANGES.sideSlopePct}
-            value={sideSlopePct}
-            onChange={(entry) => edit({ sideSlopePct: entry, overrideIn: null })}
-          />
+        <NumberStrip
+          label="Side slope"
+          spokenLabel={named('Side slope')}
+          hint={isValid(sideSlopePct) ? slopeFeel(sideSlopePct) : null}
+          range={RANGES.sideSlopePct}
+          value={sideSlopePct}
+          onChange={(entry) => edit({ sideSlopePct: entry, overrideIn: null })}
+        />
+      )}
+      {breakEntry === 'slope' && (
+        <View style={styles.found}>
           <FoundBreak
             spokenLabel={named('Break')}
             foundIn={foundIn}
             overrideIn={overrideIn}
             stimp={stimp}
-            onOverride={(entry) => edit({ overrideIn: entry })}
+            onOverride={override}
           />
         </View>
       )}
@@ -133,5 +137,5 @@ const styles = StyleSheet.create({
   },
   length: { marginBottom: space.sm },
   remove: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
-  bySlope: { gap: space.sm },
+  found: { marginTop: space.sm },
 });

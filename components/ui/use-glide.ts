@@ -1,11 +1,5 @@
 import { useLayoutEffect } from 'react';
-import {
-  Easing,
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { GLIDE_MS } from '@/constants/theme';
 
@@ -13,32 +7,39 @@ const EASING = Easing.out(Easing.cubic);
 /** One frame's worth, so that the very first frame after a touch has already moved. */
 const HEAD_START = 0.2;
 
-type Coordinates = Record<string, number[]>;
+export type Coordinates = Record<string, number[]>;
 
-// A worklet is not hoisted, so it stands above the one that calls it.
-function blend<T extends Coordinates>(from: T, to: T, share: number): T {
+export interface Glide<T> {
+  ends: SharedValue<{ from: T; to: T }>;
+  progress: SharedValue<number>;
+}
+
+/** The shape that is `share` of the way from one end of a glide to the other. */
+export function shapeBetween<T extends Coordinates>(
+  { from, to }: { from: T; to: T },
+  share: number,
+): T {
   'worklet';
-  const blended: Coordinates = {};
+  const shape: Coordinates = {};
   for (const [part, ends] of Object.entries(to)) {
-    blended[part] = ends.map((end, i) => end + ((from[part]?.[i] ?? end) - end) * (1 - share));
+    shape[part] = ends.map((end, i) => end + ((from[part]?.[i] ?? end) - end) * (1 - share));
   }
-  return blended as T;
+  return shape as T;
 }
 
 /**
  * Follows `target` on the UI thread, from wherever the last glide had got to. It jumps when
  * `isInstant` is set, and under Reduce Motion.
  */
-export function useGlide<T extends Coordinates>(target: T, isInstant = false): DerivedValue<T> {
+export function useGlide<T extends Coordinates>(target: T, isInstant = false): Glide<T> {
   const ends = useSharedValue({ from: target, to: target });
   const progress = useSharedValue(1);
-  const shape = useDerivedValue(() => blend(ends.get().from, ends.get().to, progress.get()));
 
   useLayoutEffect(() => {
-    ends.set({ from: shape.get(), to: target });
+    ends.set({ from: shapeBetween(ends.get(), progress.get()), to: target });
     progress.set(isInstant ? 1 : HEAD_START);
     if (!isInstant) progress.set(withTiming(1, { duration: GLIDE_MS, easing: EASING }));
-  }, [target, isInstant, ends, progress, shape]);
+  }, [target, isInstant, ends, progress]);
 
-  return shape;
+  return { ends, progress };
 }

@@ -7,7 +7,7 @@ import { LIMITS, RANGES } from '@/lib/golf/ranges';
 export const CADDY_PATH = '/caddy';
 export const CADDY_SLOW_MESSAGE = 'Caddy is slow, try again';
 /** The most text that one reply holds, over all its sections. */
-export const MAX_REPLY_LENGTH = 8000;
+const MAX_REPLY_LENGTH = 8000;
 export const MAX_MODEL_NAME_LENGTH = 120;
 export const SECTIONS = ['setup', 'swing', 'club', 'mistake'] as const;
 
@@ -25,7 +25,7 @@ export const questionFields = {
 
 export const questionSchema = v.strictObject(questionFields);
 
-const section = v.pipe(v.string(), v.trim(), v.nonEmpty());
+const section = v.pipe(v.string(), v.trim());
 export const adviceSchema = v.object({
   setup: section,
   swing: section,
@@ -69,6 +69,8 @@ export function asOneBlock(text: string): Advice {
   return { setup: text.trim(), swing: '', club: '', mistake: '' };
 }
 
-export function adviceLength(advice: Advice): number {
-  return SECTIONS.reduce((length, name) => length + advice[name].length, 0);
+/** Whether there is some advice, and no more than a record has room for. */
+export function isUsable(advice: Advice): boolean {
+  const length = SECTIONS.reduce((total, name) => total + advice[name].length, 0);
+  return length > 0 && length <= MAX_REPLY_LENGTH;
 }

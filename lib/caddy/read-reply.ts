@@ -3,10 +3,10 @@ import * as v from 'valibot';
 import { parseJsonAs } from '@/lib/json';
 
 import {
-  adviceLength,
+  adviceSchema,
   asOneBlock,
+  isUsable,
   MAX_MODEL_NAME_LENGTH,
-  MAX_REPLY_LENGTH,
   type Answer,
   type Failure,
   type Reply,
@@ -24,10 +24,7 @@ const failureSchema = v.object({
   message: v.fallback(shortText, 'The caddy could not answer. Try again.'),
 });
 const answerSchema = v.object({
-  setup: v.pipe(v.string(), v.trim(), v.nonEmpty()),
-  swing: v.string(),
-  club: v.string(),
-  mistake: v.string(),
+  ...adviceSchema.entries,
   model: v.fallback(v.nullable(v.pipe(v.string(), v.maxLength(MAX_MODEL_NAME_LENGTH))), null),
 });
 
@@ -38,5 +35,5 @@ export function readReply(body: string, isOk: boolean): Reply {
   if (!isOk) return UNREADABLE;
 
   const answer: Answer = parseJsonAs(answerSchema, body) ?? { ...asOneBlock(body), model: null };
-  return answer.setup && adviceLength(answer) <= MAX_REPLY_LENGTH ? answer : UNREADABLE;
+  return isUsable(answer) ? answer : UNREADABLE;
 }
