@@ -2,7 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Tappable } from '@/components/ui/tappable';
+import { useViewport } from '@/components/ui/use-viewport';
 import { ink } from '@/constants/theme';
+
+const MAX_GRID_SIZE = 162;
+const PAIR_GUTTERS = 44;
 
 interface GridCellProps {
   label: string;
@@ -29,15 +33,13 @@ export function GridCell(props: GridCellProps): ReactElement {
   );
 }
 
+/** A square that fills half the column, up to a comfortable size. */
+export function useGridStyle(): ViewStyle {
+  const size = Math.min(MAX_GRID_SIZE, Math.floor((useViewport().width - PAIR_GUTTERS) / 6) * 3);
+  return { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', width: size, height: size };
+}
+
 export const gridStyles = StyleSheet.create({
-  grid: {
-    alignSelf: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    width: '100%',
-    maxWidth: 162,
-    aspectRatio: 1,
-  },
   cell: { width: '33.33%', height: '33.33%', alignItems: 'center', justifyContent: 'center' },
 });
 

@@ -7,7 +7,7 @@ import { ink } from '@/constants/theme';
 import { PIN_POSITIONS, type PinPosition } from '@/lib/golf/conditions';
 import { choiceWords } from '@/lib/words/caddy-words';
 
-import { GridCell, gridStyles } from './grid-cell';
+import { GridCell, useGridStyle } from './grid-cell';
 
 const GREEN =
   'M24 2c14-1 24 3 38 1C86 0 99 8 98 30c-1 14-3 22-1 38 2 22-9 31-29 30-14-1-22-2-36 0C12 100 1 90 2 70c1-14 3-22 1-38C1 14 8 3 24 2z';
@@ -20,7 +20,7 @@ interface PinGridProps {
 /** The green from the fairway, in nine. */
 export function PinGrid({ value, onChange }: PinGridProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Pin position" style={gridStyles.grid}>
+    <View role="radiogroup" aria-label="Pin position" style={useGridStyle()}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path d={GREEN} fill={ink.turf} stroke={ink.fringe} strokeWidth={2.5} />

@@ -7,7 +7,7 @@ import { ink } from '@/constants/theme';
 import { windDegrees, type WindDirection } from '@/lib/golf/conditions';
 import { WIND_WORDS } from '@/lib/words/caddy-words';
 
-import { GridCell, gridStyles } from './grid-cell';
+import { GridCell, gridStyles, useGridStyle } from './grid-cell';
 
 /** In reading order, with the golfer in the middle and the target at the top. */
 const CELLS: (WindDirection | null)[] = [
@@ -32,7 +32,7 @@ interface WindDialProps {
 /** Eight arrows that blow toward the golfer. */
 export function WindDial({ value, onChange }: WindDialProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Wind direction" style={[gridStyles.grid, styles.dial]}>
+    <View role="radiogroup" aria-label="Wind direction" style={[useGridStyle(), styles.dial]}>
       {CELLS.map((direction) => {
         if (!direction) {
           return (

@@ -20,7 +20,7 @@ import { useViewport } from './use-viewport';
 
 const TILE = { width: 48, height: 48, gap: 6 };
 /** Tiles are drawn this far either side of the middle: about a screen beyond each edge. */
-const DRAWN_TILES = 10;
+const DRAWN_TILES = 11;
 
 /** A strip of values to tap or slide, under a number that can be typed. */
 export function NumberStrip(props: NumberFieldProps & { hint?: string | null }): ReactElement {
@@ -32,7 +32,7 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
   const pitch = tileWidth + TILE.gap;
   const leadIn = (width - tileWidth) / 2;
 
-  const { scroller, handlers, centered, release } = useSlide({
+  const { scroller, handlers, nearMiddle, release } = useSlide({
     pitch,
     chosen: isValid(value) ? nearestIndex(values, value) : null,
     onSlide: (stop) => onChange(values[stop] ?? (stop < 0 ? range.min : range.max), 'thumb'),
@@ -87,7 +87,7 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
         </View>
         {values.map(
           (each, index) =>
-            Math.abs(index - centered) <= DRAWN_TILES && (
+            Math.abs(index - nearMiddle) <= DRAWN_TILES && (
               <Tile
                 key={each}
                 value={each}

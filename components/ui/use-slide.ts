@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 /** With no scrolling for this long after the finger lifts, a fling is over. */
 const REST_MS = 150;
+const STRIDE_STOPS = 4;
 
 interface SlideOptions {
   /** The distance from one stop to the next. */
@@ -17,8 +18,8 @@ interface SlideOptions {
 interface Slide {
   scroller: RefObject<ComponentRef<typeof ScrollView> | null>;
   handlers: ScrollViewProps;
-  /** The stop in the middle right now. */
-  centered: number;
+  /** A stop near the middle. It moves in strides, so that scrolling seldom causes a render. */
+  nearMiddle: number;
   /** Ends a slide, so that a tap or typing is not overruled by it. */
   release: () => void;
 }
@@ -26,11 +27,11 @@ interface Slide {
 /** Makes a horizontal ScrollView choose as it is slid, and follow choices made any other way. */
 export function useSlide({ pitch, chosen, onSlide }: SlideOptions): Slide {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [centered, setCentered] = useState(chosen ?? 0);
+  const [nearMiddle, setNearMiddle] = useState(chosen ?? 0);
   const [isSliding, setSliding] = useState(false);
   const animated = !useReducedMotion();
   // Phones cancel the touch once a drag begins, and browsers report no drags, so both are tracked.
-  const grip = useRef({ touch: false, drag: false, fling: false, lastStop: centered });
+  const grip = useRef({ touch: false, drag: false, fling: false, lastStop: nearMiddle });
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
@@ -56,7 +57,7 @@ export function useSlide({ pitch, chosen, onSlide }: SlideOptions): Slide {
   const handlers: ScrollViewProps = {
     scrollEventThrottle: 16,
     onLayout: () =>
-      scroller.current?.scrollTo({ x: (chosen ?? centered) * pitch, animated: false }),
+      scroller.current?.scrollTo({ x: (chosen ?? nearMiddle) * pitch, animated: false }),
     onTouchMove: () => setGrip('touch', true),
     onTouchEnd: () => setGrip('touch', false),
     onTouchCancel: () => setGrip('touch', false),
@@ -66,7 +67,7 @@ export function useSlide({ pitch, chosen, onSlide }: SlideOptions): Slide {
       const stop = Math.round(nativeEvent.contentOffset.x / pitch);
       const { touch, drag, fling, lastStop } = grip.current;
       grip.current.lastStop = stop;
-      setCentered(stop);
+      if (Math.abs(stop - nearMiddle) >= STRIDE_STOPS) setNearMiddle(stop);
       if (!touch && !drag && !fling) return;
 
       grip.current.fling = true;
@@ -76,5 +77,5 @@ export function useSlide({ pitch, chosen, onSlide }: SlideOptions): Slide {
     },
   };
 
-  return { scroller, handlers, centered, release };
+  return { scroller, handlers, nearMiddle, release };
 }
