@@ -42,8 +42,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // Playwright's fixtures take a callback that is named like a React hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright's fixtures must destructure, and take a callback named like a React hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   {
     files: ['index.ts', '{app,components,constants,lib}/**'],
     ignores: ['**/*.web.*', ...TESTS],

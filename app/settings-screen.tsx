@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PrivacySettings } from '@/components/settings/privacy-settings';
 import { StoredStepper } from '@/components/settings/stored-stepper';
 import { Labeled } from '@/components/ui/labeled';
-import { ListRow } from '@/components/ui/list-row';
+import { MenuLine } from '@/components/ui/menu-line';
 import { Page } from '@/components/ui/page';
 import { Section } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Page title="Settings" hasBack problem={problem}>
-      <ListRow
+      <MenuLine
         title="Calibration"
         detail="Step length, putter and club distances"
         onPress={() => goTo('Calibration')}

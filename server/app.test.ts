@@ -3,7 +3,7 @@ import { QUESTION } from '@/test-support/samples';
 
 import { createApp } from './app';
 import { listen } from './listen';
-import { readSettings } from './settings';
+import { parseEnvironment } from './settings';
 
 const KEY = 'sk-test-key';
 let cleanups = [];
@@ -23,7 +23,7 @@ async function start(environment = {}, respond = undefined) {
     CADDY_MODEL_KEY: KEY,
   };
   const logs = [];
-  const app = createApp(readSettings({ ...modelSettings, ...environment }), (line) =>
+  const app = createApp(parseEnvironment({ ...modelSettings, ...environment }), (line) =>
     logs.push(line),
   );
   const { server, url } = await listen(app, '127.0.0.1', 0);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { estimateShot } from '@/lib/golf/conditions';
 import { anyQuestion } from '@/test-support/arbitraries';

@@ -3,7 +3,7 @@ import type { Hono } from 'hono';
 import { createApp } from './app';
 import { listen } from './listen';
 import { RULEBOOK_NAME } from './rulebook';
-import { readSettings } from './settings';
+import { parseEnvironment } from './settings';
 
 interface RunOptions {
   environment?: NodeJS.ProcessEnv;
@@ -20,7 +20,7 @@ export async function runServer({
   extend,
 }: RunOptions = {}): Promise<string> {
   try {
-    const settings = readSettings(environment);
+    const settings = parseEnvironment(environment);
     const app = createApp(settings, console.log);
     extend?.(app);
     const { server, url } = await listen(app, settings.host, settings.port);

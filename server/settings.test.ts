@@ -1,7 +1,7 @@
-import { readSettings } from './settings';
+import { parseEnvironment } from './settings';
 
 test('the defaults are loopback, the rulebook and no other origin', () => {
-  expect(readSettings({ CADDY_MODEL: '', PORT: ' ' })).toEqual({
+  expect(parseEnvironment({ CADDY_MODEL: '', PORT: ' ' })).toEqual({
     host: '127.0.0.1',
     port: 8787,
     model: null,
@@ -21,6 +21,6 @@ test.each([
   [{ CADDY_DAILY_CAP: '2,000' }, 'CADDY_DAILY_CAP must be a whole number'],
   [{ CADDY_ALLOWED_ORIGINS: '*' }, 'CADDY_ALLOWED_ORIGINS must list origins'],
 ])('%j stops the start, without repeating a secret', (environment, message) => {
-  expect(() => readSettings(environment)).toThrow(message);
-  expect(() => readSettings(environment)).not.toThrow('secret');
+  expect(() => parseEnvironment(environment)).toThrow(message);
+  expect(() => parseEnvironment(environment)).not.toThrow('secret');
 });

@@ -54,7 +54,7 @@ const environmentSchema = v.object({
 });
 
 /** Throws with a message that names the setting at fault, and never its value. */
-export function readSettings(environment: Record<string, string | undefined>): ServerSettings {
+export function parseEnvironment(environment: Record<string, string | undefined>): ServerSettings {
   const given = Object.entries(environment).map(([name, value]) => [
     name,
     value?.trim() || undefined,

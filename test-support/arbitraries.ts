@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { LIES, PIN_POSITIONS, TERRAINS, WIND_DIRECTIONS } from '@/lib/golf/conditions';
 import { findApproachFault } from '@/lib/golf/approach';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   __esModule: true,

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { AppRoot } from '@/app/app-root';
+import { GolfCaddy } from '@/app/golf-caddy';
 
 import { killApp } from './fresh-data';
 
@@ -11,7 +11,7 @@ export const field = (label: string) =>
     .find(({ type }) => type === 'TextInput')!;
 
 export async function launch() {
-  await render(<AppRoot />);
+  await render(<GolfCaddy />);
   await screen.findByRole('button', { name: 'History' });
 }
 

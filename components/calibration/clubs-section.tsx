@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { DeleteSheet } from '@/components/ui/delete-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list-row';
+import { MenuLine } from '@/components/ui/menu-line';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { Type } from '@/components/ui/type';
@@ -49,7 +49,7 @@ export function ClubsSection(): ReactElement {
         {clubs.map((club) => (
           <View key={club.id} style={styles.club}>
             <View style={styles.details}>
-              <ListRow
+              <MenuLine
                 title={club.name}
                 detail={dotted(
                   carry(club),

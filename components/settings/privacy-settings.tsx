@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Disclosure } from '@/components/caddy/disclosure';
 import { DeleteSheet } from '@/components/ui/delete-sheet';
-import { ListRow } from '@/components/ui/list-row';
+import { MenuLine } from '@/components/ui/menu-line';
 import { Section } from '@/components/ui/section';
 import { Type } from '@/components/ui/type';
 import { ink, space } from '@/constants/theme';
@@ -28,7 +28,7 @@ export function PrivacySettings({ onChange }: PrivacySettingsProps): ReactElemen
     <>
       <Section title="AI disclosure">
         <Disclosure />
-        <ListRow
+        <MenuLine
           title="Allow AI questions"
           detail="While this is off, Ask checks with you first."
           isOn={aiDisclosureAccepted}
@@ -41,13 +41,13 @@ export function PrivacySettings({ onChange }: PrivacySettingsProps): ReactElemen
           Everything you save lives on this phone only. There is no account and no backup.
         </Type>
         <View style={styles.rows}>
-          <ListRow
+          <MenuLine
             title="Crash reports"
             detail="They hold none of your inputs. This version has nowhere to send them."
             isOn={crashReports}
             onPress={() => onChange({ crashReports: !crashReports })}
           />
-          <ListRow title="Delete all data" color={ink.error} onPress={() => setConfirming(true)} />
+          <MenuLine title="Delete all data" color={ink.error} onPress={() => setConfirming(true)} />
         </View>
       </Section>
 

@@ -4,7 +4,7 @@ import { G, Path, type GProps } from 'react-native-svg';
 
 import { shapeBetween, type Coordinates, type Glide } from './use-glide';
 
-const AnimatedPath = createAnimatedComponent(Path);
+const MovingPath = createAnimatedComponent(Path);
 
 interface GlidingPathProps<Shape> extends GProps {
   glide: Glide<Shape>;
@@ -25,7 +25,7 @@ export function GlidingPath<Shape extends Coordinates>(
   // The paint sits on a group, because every prop of an animated path is set again each frame.
   return (
     <G fill={fill} strokeLinecap="round" strokeLinejoin="round" {...paint}>
-      <AnimatedPath testID={testID} animatedProps={animatedProps} />
+      <MovingPath testID={testID} animatedProps={animatedProps} />
     </G>
   );
 }

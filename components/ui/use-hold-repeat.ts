@@ -3,7 +3,7 @@ import type { PressableProps } from 'react-native';
 
 import { useSteady } from './use-steady';
 
-const HOLD_MS = 300;
+const REPEAT_AFTER_MS = 300;
 const REPEAT_MS = 70;
 
 /** Press handlers that act once on a tap, and again and again while held. */
@@ -21,7 +21,7 @@ export function useHoldRepeat(
   }, [isHeld, act]);
 
   return {
-    delayLongPress: HOLD_MS,
+    delayLongPress: REPEAT_AFTER_MS,
     onPress: () => act(0),
     onLongPress: () => {
       act(0);

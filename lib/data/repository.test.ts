@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FakeStore } from '@/test-support/fake-store';
 import { sampleRecord } from '@/test-support/samples';

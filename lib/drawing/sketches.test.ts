@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { planApproach } from '@/lib/golf/approach';
 import { readPutt } from '@/lib/golf/putt';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FIRST_RUN_SETTINGS } from '@/lib/data/profile-schemas';
 import { anyPutt } from '@/test-support/arbitraries';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anyApproach } from '@/test-support/arbitraries';
 import { BAG, bagOf } from '@/test-support/samples';

@@ -7,7 +7,7 @@ import { Icon } from './icon';
 import { Tappable } from './tappable';
 import { Type } from './type';
 
-interface ListRowProps {
+interface MenuLineProps {
   title: string;
   detail?: string;
   /** Makes the row a switch. */
@@ -16,7 +16,7 @@ interface ListRowProps {
   onPress: () => void;
 }
 
-export function ListRow({ title, detail, isOn, color, onPress }: ListRowProps): ReactElement {
+export function MenuLine({ title, detail, isOn, color, onPress }: MenuLineProps): ReactElement {
   const isSwitch = isOn !== undefined;
   return (
     <Tappable

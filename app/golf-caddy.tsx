@@ -22,7 +22,7 @@ const FONTS = {
   ...Feather.font,
 };
 
-export function AppRoot(): ReactElement | null {
+export function GolfCaddy(): ReactElement | null {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
