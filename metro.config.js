@@ -3,6 +3,13 @@ const { pipeline } = require('node:stream');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+// Metro's progress bar calls this in a terminal, and Node 20 does not have it.
+Promise.withResolvers ??= () => {
+  const settlers = {};
+  const promise = new Promise((resolve, reject) => Object.assign(settlers, { resolve, reject }));
+  return { promise, ...settlers };
+};
+
 const config = getDefaultConfig(__dirname);
 const caddyServer = process.env.CADDY_DEV_SERVER;
 
