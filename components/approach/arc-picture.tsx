@@ -7,24 +7,21 @@ import { ink } from '@/constants/theme';
 import { FLAG_HEIGHT, type ApproachSketch } from '@/lib/drawing/approach-sketch';
 import { discPath, pathThrough, type Size } from '@/lib/drawing/geometry';
 
+const TURF_DEPTH = 8;
 const BAR_HEIGHT = 8;
 /** From the bars' baseline up to the foot of the ground. */
 const GROUND_LIFT = 13;
 
-/** The solid ground under a run of surface points. */
-const groundUnder = (surface: number[], [, , , baseline = 0]: number[]): string => {
+const drawGround = ({ fairway, green, bars: [, , , baseline = 0] }: ApproachSketch): string => {
   'worklet';
-  return `${pathThrough(surface)}V${baseline - GROUND_LIFT}H${surface[0]}z`;
+  return `${pathThrough([...fairway, ...green])}V${baseline - GROUND_LIFT}H0z`;
 };
 
-const drawFairway = ({ fairway, bars }: ApproachSketch): string => {
+const drawGreen = ({ green }: ApproachSketch): string => {
   'worklet';
-  return groundUnder(fairway, bars);
-};
-
-const drawGreen = ({ green, bars }: ApproachSketch): string => {
-  'worklet';
-  return groundUnder(green, bars);
+  const [frontX = 0, frontY = 0, levelX = 0, levelY = 0] = green;
+  const underside = `v${TURF_DEPTH}L${levelX} ${levelY + TURF_DEPTH}L${frontX} ${frontY + TURF_DEPTH}`;
+  return `${pathThrough(green)}${underside}z`;
 };
 
 const drawFlight = ({ flight }: ApproachSketch): string => {
@@ -65,7 +62,7 @@ export function ArcPicture({ sketch, isHeld, width, height }: ArcPictureProps): 
 
   return (
     <Svg width={width} height={height}>
-      <GlidingPath glide={glide} draw={drawFairway} fill={ink.hairline} />
+      <GlidingPath glide={glide} draw={drawGround} fill={ink.hairline} />
       <GlidingPath glide={glide} draw={drawGreen} fill={ink.fringe} />
       <GlidingPath {...pen} testID="arc" draw={drawFlight} strokeWidth={2.5} />
       <GlidingPath {...pen} testID="flag" draw={drawRollAndFlag} fill={ink.pine} />

@@ -35,7 +35,12 @@ export function useSlide({ pitch, chosen, onSlide }: SlideOptions): Slide {
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
-    if (!isSliding && chosen !== null) scroller.current?.scrollTo({ x: chosen * pitch, animated });
+    if (isSliding || chosen === null) return;
+    // Scrolling forces a layout, so it waits for the frame and lets the answer go first.
+    const frame = requestAnimationFrame(() =>
+      scroller.current?.scrollTo({ x: chosen * pitch, animated }),
+    );
+    return () => cancelAnimationFrame(frame);
   }, [chosen, pitch, isSliding, animated]);
 
   function release(): void {
