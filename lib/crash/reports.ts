@@ -16,7 +16,7 @@ export interface CrashSink {
   write(report: CrashReport): void;
 }
 
-export class MemoryCrashSink implements CrashSink {
+class MemoryCrashSink implements CrashSink {
   reports: CrashReport[] = [];
 
   write(report: CrashReport): void {

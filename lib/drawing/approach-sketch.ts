@@ -3,7 +3,7 @@ import { clamp } from '@/lib/golf/rounding';
 
 import { evenSteps, type Size } from './geometry';
 
-export const ARC_POINTS = 30;
+const ARC_POINTS = 30;
 export const FLAG_HEIGHT = 28;
 
 /** The picture keeps one of a few scales, so the flag moves as the pin does. */

@@ -1,5 +1,5 @@
 import { RANGES } from './ranges';
-import { clamp } from './rounding';
+import { clamp, sum } from './rounding';
 
 export const WHOLE_PUTT_PCT = 100;
 
@@ -19,7 +19,7 @@ export function resplit(lengths: readonly number[], index: number, wanted: numbe
   const length = clamp(wanted, min, WHOLE_PUTT_PCT - min * (lengths.length - 1));
   result[index] = length;
 
-  let excess = result.reduce((total, share) => total + share, -WHOLE_PUTT_PCT);
+  let excess = sum(result) - WHOLE_PUTT_PCT;
   for (let offset = 1; offset < lengths.length; offset++) {
     const other = (index + offset) % lengths.length;
     const before = result[other] ?? min;

@@ -50,7 +50,7 @@ export function shotSummary(shot: ShotConditions, units: Units): string {
 }
 
 /** Tells an uphill stance from an uphill shot. */
-export function terrainWords(terrain: Terrain): string {
+function terrainWords(terrain: Terrain): string {
   return choiceWords(terrain) + (terrain.startsWith('ball') ? '' : ' stance');
 }
 
