@@ -14,7 +14,7 @@ import { ink, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import type { DrawnApproach } from '@/lib/drawing/approach-sketch';
 import type { Outcome } from '@/lib/forms/entry';
-import { CHIP_UNDER_POWER_PCT, type ApproachShot } from '@/lib/golf/approach';
+import { CHIP_UNDER_POWER_PCT, type GreenDistances } from '@/lib/golf/approach';
 import { clamp } from '@/lib/golf/rounding';
 import { amountParts, dotted } from '@/lib/words/amounts';
 import { approachAside, approachHeadline } from '@/lib/words/approach-words';
@@ -30,7 +30,7 @@ const LONGEST_HERO = 8;
 
 interface ApproachAnswerProps {
   outcome: Outcome<DrawnApproach>;
-  onMovePin: (distances: Pick<ApproachShot, 'frontYd' | 'pinYd'>) => void;
+  onMovePin: (distances: GreenDistances) => void;
 }
 
 export function ApproachAnswer({ outcome, onMovePin }: ApproachAnswerProps): ReactElement {

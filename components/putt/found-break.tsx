@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -24,7 +24,9 @@ interface FoundBreakProps {
 
 /** The break that the side slope gives. One tap overrides it, and one more brings it back. */
 export function FoundBreak(props: FoundBreakProps): ReactElement {
-  const { spokenLabel, foundIn, overrideIn, stimp, onOverride } = props;
+  const { spokenLabel, overrideIn, stimp, onOverride } = props;
+  // One step changes every segment's break. The aim is drawn first, and these follow it.
+  const foundIn = useDeferredValue(props.foundIn);
   const units = useUnits();
   const scaled = foundIn !== null && isValid(stimp) && scaledBreakWords(foundIn, stimp, units);
   const status = foundIn === null ? 'No break found' : 'Found from the slope';

@@ -8,6 +8,7 @@ import { directionWord, type Directions } from '@/lib/words/amounts';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
 import { Type } from './type';
+import { useSteady } from './use-steady';
 
 interface DirectionToggleProps {
   name: string;
@@ -19,19 +20,20 @@ interface DirectionToggleProps {
 /** Says which way a signed value goes, and turns it round at a tap. */
 export function DirectionToggle(props: DirectionToggleProps): ReactElement {
   const { name, value, directions, onFlip } = props;
-  const signed = isValid(value) ? value : 0;
-  const word = isValid(value) ? directionWord(value, directions) : '';
-  const opposite = directionWord(-signed, directions).toLowerCase();
+  const sign = isValid(value) ? Math.sign(value) : 0;
+  const word = isValid(value) ? directionWord(sign, directions) : '';
+  const opposite = directionWord(-sign, directions).toLowerCase();
+  const flip = useSteady(() => isValid(value) && onFlip(-value));
 
   return (
     <Tappable
-      label={signed === 0 ? `${name}: ${word}` : `${name}: ${word}. Switch to ${opposite}`}
-      disabled={signed === 0}
+      label={sign === 0 ? `${name}: ${word}` : `${name}: ${word}. Switch to ${opposite}`}
+      disabled={sign === 0}
       style={styles.toggle}
-      onPress={() => onFlip(-signed)}
+      onPress={flip}
     >
       <Type variant="link">{word}</Type>
-      {signed !== 0 && <Icon name="repeat" size={13} color={ink.pine} />}
+      {sign !== 0 && <Icon name="repeat" size={13} color={ink.pine} />}
     </Tappable>
   );
 }

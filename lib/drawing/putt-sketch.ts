@@ -4,13 +4,15 @@ import { clamp, sum } from '@/lib/golf/rounding';
 
 import { evenSteps, type Size } from './geometry';
 
-const LINE_POINTS = 33;
+const LINE_STEPS = evenSteps(33);
 const CUP_RADIUS_IN = CUP_WIDTH_IN / 2;
 /** An aim this far outside the cup is drawn halfway to the edge of the picture. */
 const HALFWAY_IN = 9;
 const EDGE_MARGIN = 16;
 /** The share of the putt over which a double breaker leaves its start line. */
 const LEAD_IN = 0.25;
+/** How far a double breaker swings out, as a share of the break that cancels. */
+const WEAVE_SHARE = 0.45;
 
 /** In pixels. Every field keeps its length from putt to putt, so that it can glide. */
 export type PuttSketch = {
@@ -49,23 +51,18 @@ export function sketchPutt(putt: DrawnPutt, { width, height }: Size): PuttSketch
   };
 
   const stretches = stretchesOf(putt);
-  const rightIn = sum(stretches.map(({ breakIn }) => Math.max(0, breakIn)));
-  const leftIn = sum(stretches.map(({ breakIn }) => Math.max(0, -breakIn)));
   const aimSign = { left: -1, straight: 0, right: 1 }[putt.aimSide];
   const aimX = aimSign * toPixels(putt.aimIn);
 
-  const steps = evenSteps(LINE_POINTS);
-  const opposedIn = Math.min(leftIn, rightIn);
-  const widestWeave = Math.max(...steps.map((t) => Math.abs(weave(stretches, t))));
-  const weaveScale = opposedIn > 0 ? (toPixels(opposedIn) * 0.45) / widestWeave : 0;
+  const weave = weaveOf(stretches, toPixels(opposedInches(stretches)) * WEAVE_SHARE);
   const withAim = stretches.filter(({ breakIn }) => breakIn * aimSign > 0);
   const pointAt = (t: number): number[] => {
-    const offset = aimX * (t - fallen(withAim, t)) + weaveScale * weave(stretches, t);
+    const offset = aimX * (t - fallen(withAim, t)) + weave(t);
     return [center + clamp(offset, -reach, reach), ballY + (cupY - ballY) * t];
   };
 
   return {
-    line: steps.flatMap(pointAt),
+    line: LINE_STEPS.flatMap(pointAt),
     marks: Array.from({ length: LIMITS.segments - 1 }, (_, i) => stretches[i]?.to ?? 1).flatMap(
       pointAt,
     ),
@@ -93,14 +90,30 @@ function fallen(stretches: readonly Stretch[], t: number): number {
   return whole === 0 ? 0 : taken / whole;
 }
 
-/** The S that opposed breaks add: out to each one's high side, and back to the line at the cup. */
-function weave(stretches: readonly Stretch[], t: number): number {
-  const lead = Math.sin((Math.min(1, t / LEAD_IN) * Math.PI) / 2);
-  const netIn = stretches.reduce((total, { breakIn }) => total + breakIn, 0);
-  return stretches.reduce((total, stretch) => {
-    const curve = stretch.breakIn / (stretch.to - stretch.from) - netIn;
-    return total + lead * curve * (t * bend(stretch, 1) - bend(stretch, t));
-  }, 0);
+/** The break that one side takes back from the other. */
+function opposedInches(stretches: readonly Stretch[]): number {
+  const toward = (sign: number): number =>
+    sum(stretches.map(({ breakIn }) => Math.max(0, sign * breakIn)));
+  return Math.min(toward(-1), toward(1));
+}
+
+/**
+ * The S that opposed breaks add, in pixels by `t`: out to each one's high side, `widest` at most,
+ * and back to the line at the cup.
+ */
+function weaveOf(stretches: readonly Stretch[], widest: number): (t: number) => number {
+  if (widest === 0) return () => 0;
+
+  const netIn = sum(stretches.map(({ breakIn }) => breakIn));
+  const shape = (t: number): number => {
+    const lead = Math.sin((Math.min(1, t / LEAD_IN) * Math.PI) / 2);
+    return stretches.reduce((total, stretch) => {
+      const curve = stretch.breakIn / (stretch.to - stretch.from) - netIn;
+      return total + lead * curve * (t * bend(stretch, 1) - bend(stretch, t));
+    }, 0);
+  };
+  const scale = widest / Math.max(...LINE_STEPS.map((t) => Math.abs(shape(t))));
+  return (t) => scale * shape(t);
 }
 
 /** How far a unit of curve over one stretch has moved the ball by `t`. */

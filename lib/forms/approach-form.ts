@@ -5,6 +5,7 @@ import {
   planApproach,
   type ApproachFault,
   type ApproachShot,
+  type GreenDistances,
 } from '@/lib/golf/approach';
 import type { Club } from '@/lib/golf/bag';
 import { RANGES } from '@/lib/golf/ranges';
@@ -67,11 +68,7 @@ export function evaluateApproach(
 }
 
 /** The distances after the flag is dragged `byYd`, with the pin on a whole yard or meter. */
-export function dragPin(
-  from: ApproachShot,
-  byYd: number,
-  units: Units,
-): Pick<ApproachShot, 'frontYd' | 'pinYd'> {
+export function dragPin(from: ApproachShot, byYd: number, units: Units): GreenDistances {
   const shown = toShown(from.pinYd + byYd, unitOf('yards', units), 1);
   return movePin(from, fromShown(shown, RANGES.pinYd, units));
 }

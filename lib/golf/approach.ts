@@ -23,6 +23,8 @@ export interface ApproachShot {
   stimp: number;
 }
 
+export type GreenDistances = Pick<ApproachShot, 'frontYd' | 'pinYd'>;
+
 export interface ApproachAdvice {
   playsLikeYd: number;
   /** Carry and roll are plays-like yards. */
@@ -79,10 +81,7 @@ export function findApproachFault(shot: ApproachShot): ApproachFault | null {
 }
 
 /** Moves the pin as far toward `wantedYd` as still makes a shot, with the front at the same gap. */
-export function movePin(
-  shot: ApproachShot,
-  wantedYd: number,
-): Pick<ApproachShot, 'frontYd' | 'pinYd'> {
+export function movePin(shot: ApproachShot, wantedYd: number): GreenDistances {
   const gapYd = shot.pinYd - shot.frontYd;
   const nearest = Math.max(RANGES.pinYd.min, gapYd, MIN_PLAYS_LIKE_YD - shot.elevationYd);
   const pinYd = settle(clamp(wantedYd, nearest, RANGES.pinYd.max));
