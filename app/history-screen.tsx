@@ -7,8 +7,8 @@ import { UnreadableNotice } from '@/components/records/unreadable-notice';
 import { ChoiceStrip } from '@/components/ui/choice-strip';
 import { Page } from '@/components/ui/page';
 import { ink, space } from '@/constants/theme';
-import { loadHistory, TOOLS, useHistory } from '@/lib/data/history';
-import type { Tool } from '@/lib/data/records';
+import { loadHistory, useHistory } from '@/lib/data/history';
+import { TOOLS, type Tool } from '@/lib/data/records';
 import { TOOL_NAMES } from '@/lib/words/record-words';
 
 const FILTERS = [

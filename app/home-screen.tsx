@@ -10,8 +10,8 @@ import { Tappable } from '@/components/ui/tappable';
 import { Type } from '@/components/ui/type';
 import { useGoTo } from '@/components/ui/use-go-to';
 import { CORNER, ink, space } from '@/constants/theme';
-import { TOOLS } from '@/lib/data/history';
 import { useProfile } from '@/lib/data/profile';
+import { TOOLS } from '@/lib/data/records';
 
 const SET_UP = 'Set your step length and putter calibration';
 

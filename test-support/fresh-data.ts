@@ -1,5 +1,5 @@
 import { forgetAllConsults } from '@/lib/data/consults';
-import { loadHistory, useHistory } from '@/lib/data/history';
+import { readHistory, useHistory } from '@/lib/data/history';
 import { closeAllShots } from '@/lib/data/open-shots';
 import { useProfile } from '@/lib/data/profile';
 
@@ -19,6 +19,5 @@ export function freshInstall() {
 }
 
 export async function storedRecords() {
-  await loadHistory();
-  return useHistory.getState().records!;
+  return (await readHistory()).records!;
 }

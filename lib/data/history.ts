@@ -1,12 +1,10 @@
 import { create } from 'zustand';
 
 import type { Table } from './pages';
-import type { RecordOf, SavedRecord, Tool } from './records';
+import { TOOLS, type RecordOf, type SavedRecord, type Tool } from './records';
 import { withoutRow, withRow } from './repository';
 import { storage } from './storage';
 import { TABLES } from './tables';
-
-export const TOOLS: readonly Tool[] = ['putt', 'chip', 'approach', 'caddy'];
 
 const RECORD_TABLES: { [T in Tool]: Table<RecordOf<T>> } = TABLES;
 
@@ -19,11 +17,15 @@ interface SavedReads {
 export const useHistory = create<SavedReads>(() => ({ records: null, unreadable: 0 }));
 
 export async function loadHistory(): Promise<void> {
+  useHistory.setState(await readHistory());
+}
+
+export async function readHistory(): Promise<SavedReads> {
   const tables = await Promise.all(TOOLS.map((tool) => storage.load<SavedRecord>(TABLES[tool])));
-  useHistory.setState({
+  return {
     records: tables.flatMap(({ rows }) => rows).sort(newestFirst),
     unreadable: tables.reduce((count, { unreadable }) => count + unreadable, 0),
-  });
+  };
 }
 
 export async function saveRecord(record: SavedRecord): Promise<void> {

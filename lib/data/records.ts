@@ -107,6 +107,7 @@ export type AiConsult = v.InferOutput<typeof aiConsultSchema>;
 export type NotedRecord = PuttReading | ChipPlan | ApproachPlan;
 export type SavedRecord = NotedRecord | AiConsult;
 export type Tool = SavedRecord['kind'];
+export const TOOLS: readonly Tool[] = ['putt', 'chip', 'approach', 'caddy'];
 export type RecordOf<T extends Tool> = Extract<SavedRecord, { kind: T }>;
 
 /** A shot and its answer, before Save gives it an id, dates and a note. */
