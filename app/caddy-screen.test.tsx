@@ -38,7 +38,8 @@ test('nothing is sent until the disclosure is accepted, and the answer reopens f
 
 test('offline, Ask is disabled and the phone still works the shot out', async () => {
   jest.mocked(useNetInfo).mockReturnValue({ isConnected: false });
-  await tap('New shot');
+  await relaunch();
+  await tap(/^AI Caddy\./);
   await choose('Deep rough');
   expect(button('Ask: Needs internet')).toBeDisabled();
   expect(screen.getByTestId('answer')).toHaveTextContent(/170 yd.*lie \+20/);
@@ -70,4 +71,11 @@ test('a changed shot never shows the old answer, and asking again keeps that ans
     { lie: 'hardpan', status: 'draft', setup: null },
     { lie: 'fairway', status: 'answered' },
   ]);
+});
+
+test('New shot starts another record, even for the same shot', async () => {
+  await tap('Ask', 'Accept and ask');
+  await screen.findByText('Answered by Stand-in');
+  await tap('New shot', 'Save');
+  expect(await storedRecords()).toMatchObject([{ status: 'draft' }, { status: 'answered' }]);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
 
@@ -14,6 +14,8 @@ beforeEach(async () => {
   await launch();
   await tap(/^Putt Calculator/);
 });
+
+afterEach(() => jest.useRealTimers());
 
 test('a putt is read by thumb, saved with a light tap, and reopened after a relaunch', async () => {
   await choose('6');
@@ -106,4 +108,56 @@ test('the answer is announced: by VoiceOver on iOS, and as a live region on Andr
       timeout: 10_000,
     },
   );
+});
+
+test('the form is out of reach behind the read, and Adjust brings it back as it was', async () => {
+  await type({ Steps: 12 });
+  await tap('Calculate');
+  expect(screen.queryByRole('radio')).toBeNull();
+  await tap('Adjust');
+  expect(field('Steps')).toHaveDisplayValue('12');
+});
+
+test('after Next putt, the very same putt saves as another record', async () => {
+  await tap('Calculate', 'Save', 'Save', 'Next putt', 'Calculate', 'Save', 'Save');
+  expect(await storedRecords()).toHaveLength(2);
+});
+
+test('Next putt takes nothing from a save that failed', async () => {
+  await type({ Steps: 12 });
+  await tap('Calculate', 'Save');
+  await type({ Note: 'The last hole' });
+  deviceStore.nextWrite = 'interrupted';
+  await tap('Save', 'Cancel', 'Next putt', 'Calculate', 'Save');
+  expect(screen.queryByText(/did not take the change/)).toBeNull();
+
+  await tap('Save');
+  expect(await storedRecords()).toMatchObject([
+    { steps: 5, note: '' },
+    { steps: 12, note: 'The last hole' },
+  ]);
+});
+
+test('Next putt leaves a reopened putt as it was saved', async () => {
+  await type({ Steps: 12 });
+  await tap('Calculate', 'Save', 'Save');
+  await openTab('Home');
+  await tap('History', /^Putt · Straight/, 'Next putt', 'Calculate', 'Save', 'Save');
+  expect(await storedRecords()).toMatchObject([{ steps: 5 }, { steps: 12 }]);
+});
+
+test('VoiceOver hears no answer from a covered form or a tab out of sight', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  const settle = () => act(() => jest.advanceTimersByTime(1000));
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  const heard = () => announce.mock.calls.flat().filter((text) => /3 in|8 cm/.test(text));
+
+  await choose('3 in');
+  await tap('Calculate');
+  await settle();
+  await openTab('Home');
+  await tap('Settings');
+  await choose('Meters');
+  await settle();
+  expect(heard()).toEqual(Platform.OS === 'ios' ? ['3 in right. 1 in outside right edge'] : []);
 });

@@ -84,3 +84,12 @@ test('replacing a reopened consult’s shot drops its answer, after a question',
     .poll(() => golfer.storedRows('aiConsults'))
     .toMatchObject([{ lie: 'tee', status: 'draft', setup: null }]);
 });
+
+test('New shot brings the first lie back into view', async ({ golfer }) => {
+  await golfer.open('AI Caddy');
+  await golfer.choose('Lie', 'Pine straw');
+  await expect(golfer.option('Lie', 'Fairway')).not.toBeInViewport();
+  await golfer.tap('New shot');
+  await expect(golfer.option('Lie', 'Fairway')).toBeChecked();
+  await expect(golfer.option('Lie', 'Fairway')).toBeInViewport({ ratio: 1 });
+});

@@ -61,6 +61,30 @@ test('Next putt clears the read and keeps today’s stimp', async ({ golfer }) =
   await expect(golfer.button('Stimp 13')).toBeVisible();
 });
 
+test('Adjust comes back to the same place, and Next putt to the top of a blank form', async ({
+  golfer,
+  page,
+}) => {
+  await golfer.open('Putt');
+  await golfer.tap('Add segment');
+  await golfer.type({ Steps: 31, 'Segment 2 break': 40 });
+  await golfer.tap('Calculate');
+  for (let stops = 0; stops < 20; stops++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('input:focus')).toHaveCount(0);
+  }
+  await golfer.tap('Adjust');
+  await expect(golfer.field('Segment 2 break')).toBeInViewport();
+  await expect(golfer.field('Steps')).not.toBeInViewport();
+
+  await golfer.tap('Calculate');
+  await golfer.tap('Next putt');
+  for (const chosen of [golfer.option('Steps', '5'), golfer.option('Break', '0 in')]) {
+    await expect(chosen).toBeChecked();
+    await expect(chosen).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('a double breaker is read by slope, overridden, and reopens as saved', async ({ golfer }) => {
   await golfer.open('Putt');
   await golfer.tap('Read by slope');

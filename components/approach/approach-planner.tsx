@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { EditingBar } from '@/components/records/editing-bar';
 import { SaveButton } from '@/components/records/save-button';
 import { StimpButton } from '@/components/records/stimp-button';
+import { useNextShot } from '@/components/records/use-next-shot';
 import { useSaving } from '@/components/records/use-saving';
 import { useStimp } from '@/components/records/use-stimp';
 import { Button } from '@/components/ui/button';
@@ -10,7 +11,8 @@ import { Page } from '@/components/ui/page';
 import { Pair } from '@/components/ui/pair';
 import { Stepper } from '@/components/ui/stepper';
 import { useGoTo } from '@/components/ui/use-go-to';
-import { handToCaddy, startNewShot } from '@/lib/data/open-shots';
+import { useSteady } from '@/components/ui/use-steady';
+import { handToCaddy } from '@/lib/data/open-shots';
 import { useProfile } from '@/lib/data/profile';
 import type { ApproachPlan } from '@/lib/data/records';
 import {
@@ -34,22 +36,27 @@ export function ApproachPlanner({ reopened }: { reopened: ApproachPlan | null })
   const outcome =
     reopened && !isEdited ? { value: reopened } : evaluateApproach({ ...values, stimp }, clubs);
   const saving = useSaving(outcome.value, reopened);
+  const { scroller, nextShot } = useNextShot(reopened, () => {
+    change(newApproachValues(settings.units));
+    saving.startOver();
+  });
   const goTo = useGoTo();
 
-  function askTheCaddy(): void {
+  const askTheCaddy = useSteady(() => {
     if (!outcome.value) return;
     handToCaddy({ distanceYd: outcome.value.pinYd, elevationYd: outcome.value.elevationYd });
     goTo('Caddy');
-  }
+  });
 
   return (
     <Page
       title="Approach"
+      scroller={scroller}
       accessory={<StimpButton stimp={stimp} setStimp={setStimp} />}
       pinned={<ApproachAnswer outcome={outcome} onMovePin={change} />}
       actions={
         <>
-          <Button look="secondary" label="Next shot" onPress={() => startNewShot('approach')} />
+          <Button look="secondary" label="Next shot" onPress={nextShot} />
           <SaveButton saving={saving} />
         </>
       }

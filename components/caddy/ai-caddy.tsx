@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { EditingBar } from '@/components/records/editing-bar';
+import { useNextShot } from '@/components/records/use-next-shot';
 import { Button } from '@/components/ui/button';
+import { Covered } from '@/components/ui/covered';
 import { NoAnswer } from '@/components/ui/no-answer';
 import { Page } from '@/components/ui/page';
 import { questionOf } from '@/lib/caddy/contract';
-import { startNewShot, type HandedShot } from '@/lib/data/open-shots';
+import type { HandedShot } from '@/lib/data/open-shots';
 import { useProfile } from '@/lib/data/profile';
 import type { AiConsult } from '@/lib/data/records';
 import {
@@ -35,8 +37,12 @@ export function AiCaddy({ reopened, handed }: AiCaddyProps): ReactElement {
   );
   const { value: question, problem } = evaluateQuestion(values);
   const consulting = useConsulting(question, reopened);
-  const { record, current, isReopened, isBusy, request } = consulting;
+  const { record, current, outcome, isReopened, isBusy, request } = consulting;
   const isBlocked = !question || isBusy;
+  const { scroller, nextShot } = useNextShot(reopened, () => {
+    change(newCaddyValues(settings.units));
+    consulting.startOver();
+  });
 
   const numbers = question ? (
     <ShotNumbers
@@ -47,18 +53,19 @@ export function AiCaddy({ reopened, handed }: AiCaddyProps): ReactElement {
     <NoAnswer problem={problem} height={SHOT_NUMBERS_HEIGHT} />
   );
 
+  const outcomePage = outcome && (
+    <ConsultPage consult={outcome} consulting={consulting} onNewShot={nextShot} />
+  );
+
   return (
     <>
-      {current && consulting.isShowingOutcome ? (
-        <ConsultPage consult={current} consulting={consulting} />
-      ) : (
+      <Covered by={outcomePage}>
         <Page
           title="AI Caddy"
-          accessory={
-            <Button look="compact" label="New shot" onPress={() => startNewShot('caddy')} />
-          }
+          accessory={<Button look="compact" label="New shot" onPress={nextShot} />}
           pinned={numbers}
           problem={consulting.problem}
+          scroller={scroller}
           actions={
             <>
               <Button
@@ -78,7 +85,7 @@ export function AiCaddy({ reopened, handed }: AiCaddyProps): ReactElement {
           <EditingBar record={isReopened ? record : null} />
           <CaddyFields values={values} change={change} />
         </Page>
-      )}
+      </Covered>
       <ConsultPrompt consulting={consulting} />
     </>
   );

@@ -9,7 +9,6 @@ import { Type } from '@/components/ui/type';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useBackAction } from '@/components/ui/use-back-action';
 import { ink, space } from '@/constants/theme';
-import { startNewShot } from '@/lib/data/open-shots';
 import { useUnits } from '@/lib/data/profile';
 import type { AiConsult } from '@/lib/data/records';
 import { dotted } from '@/lib/words/amounts';
@@ -30,10 +29,11 @@ const TITLES: Record<AiConsult['status'], string> = {
 interface ConsultPageProps {
   consult: AiConsult;
   consulting: Consulting;
+  onNewShot: () => void;
 }
 
 /** A question that has been asked, and what came of it. All of it is read from the one record. */
-export function ConsultPage({ consult, consulting }: ConsultPageProps): ReactElement {
+export function ConsultPage({ consult, consulting, onNewShot }: ConsultPageProps): ReactElement {
   const { isReopened, isBusy, problem, request, backToForm } = consulting;
   const { status } = consult;
   const units = useUnits();
@@ -48,7 +48,7 @@ export function ConsultPage({ consult, consulting }: ConsultPageProps): ReactEle
       actions={
         status !== 'pending' && (
           <>
-            <Button look="secondary" label="New shot" onPress={() => startNewShot('caddy')} />
+            <Button look="secondary" label="New shot" onPress={onNewShot} />
             {status === 'failed' ? (
               <AskButton label="Retry" disabled={isBusy} onPress={() => request('ask')} />
             ) : (

@@ -18,8 +18,9 @@ export interface Consulting {
   record: AiConsult | null;
   /** That record, only while the form still holds the very shot that it is for. */
   current: AiConsult | null;
+  /** The current record, while what came of asking it is to be shown. */
+  outcome: AiConsult | null;
   isReopened: boolean;
-  isShowingOutcome: boolean;
   isBusy: boolean;
   problem: string | undefined;
   prompt: 'disclosure' | 'changed' | null;
@@ -29,6 +30,8 @@ export interface Consulting {
   dismiss: () => void;
   showOutcome: () => void;
   backToForm: () => void;
+  /** Lets go of the record, for a shot that has nothing to do with the one before. */
+  startOver: () => void;
 }
 
 /** Ties the AI caddy's form to its record, through asking, saving and retrying. */
@@ -37,7 +40,7 @@ export function useConsulting(
   reopened: AiConsult | null,
 ): Consulting {
   const { settings, clubs } = useProfile();
-  const { attempt, isBusy, problem } = useWrite();
+  const { attempt, isBusy, problem, forgetProblem } = useWrite();
   const [id, setId] = useState(() => reopened?.id ?? randomUUID());
   const [wantsOutcome, setWantsOutcome] = useState(true);
   const [waiting, setWaiting] = useState<{ prompt: Consulting['prompt']; action: Action } | null>(
@@ -76,8 +79,8 @@ export function useConsulting(
   return {
     record,
     current,
+    outcome: wantsOutcome && current?.status !== 'draft' ? current : null,
     isReopened,
-    isShowingOutcome: wantsOutcome && current !== null && current.status !== 'draft',
     isBusy,
     problem,
     prompt: waiting?.prompt ?? null,
@@ -95,6 +98,10 @@ export function useConsulting(
     backToForm() {
       cancelAsk(id);
       setWantsOutcome(false);
+    },
+    startOver() {
+      setId(randomUUID());
+      forgetProblem();
     },
   };
 }

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { EditingBar } from '@/components/records/editing-bar';
 import { SaveButton } from '@/components/records/save-button';
+import { useNextShot } from '@/components/records/use-next-shot';
 import { useSaving } from '@/components/records/use-saving';
 import { Button } from '@/components/ui/button';
 import { NoAnswer } from '@/components/ui/no-answer';
+import { NumberStrip } from '@/components/ui/number-strip';
 import { Page } from '@/components/ui/page';
 import { Pair } from '@/components/ui/pair';
-import { NumberStrip } from '@/components/ui/number-strip';
 import { Stepper } from '@/components/ui/stepper';
-import { startNewShot } from '@/lib/data/open-shots';
 import { useProfile } from '@/lib/data/profile';
 import type { ChipPlan } from '@/lib/data/records';
 import { CHIP_LABELS, chipValuesOf, evaluateChip, newChipValues } from '@/lib/forms/chip-form';
@@ -28,10 +28,15 @@ export function ChipCalculator({ reopened }: { reopened: ChipPlan | null }): Rea
   const { value: plan, problem } =
     reopened && !isEdited ? { value: reopened, problem: undefined } : evaluateChip(values, clubs);
   const saving = useSaving(plan, reopened);
+  const { scroller, nextShot } = useNextShot(reopened, () => {
+    change(newChipValues(settings.units));
+    saving.startOver();
+  });
 
   return (
     <Page
       title="Chip"
+      scroller={scroller}
       pinned={
         plan ? (
           <ChipAnswer plan={plan} />
@@ -41,7 +46,7 @@ export function ChipCalculator({ reopened }: { reopened: ChipPlan | null }): Rea
       }
       actions={
         <>
-          <Button look="secondary" label="Next chip" onPress={() => startNewShot('chip')} />
+          <Button look="secondary" label="Next chip" onPress={nextShot} />
           <SaveButton saving={saving} />
         </>
       }

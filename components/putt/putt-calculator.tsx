@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { EditingBar } from '@/components/records/editing-bar';
 import { SaveButton } from '@/components/records/save-button';
 import { StimpButton } from '@/components/records/stimp-button';
+import { useNextShot } from '@/components/records/use-next-shot';
 import { useSaving } from '@/components/records/use-saving';
 import { useStimp } from '@/components/records/use-stimp';
 import { Button } from '@/components/ui/button';
+import { Covered } from '@/components/ui/covered';
 import { Page } from '@/components/ui/page';
 import { useBackAction } from '@/components/ui/use-back-action';
 import { useWrite } from '@/components/ui/use-write';
-import { startNewShot } from '@/lib/data/open-shots';
 import { changeSettings, useProfile } from '@/lib/data/profile';
 import type { PuttReading } from '@/lib/data/records';
 import {
@@ -43,60 +44,64 @@ export function PuttCalculator({ reopened }: { reopened: PuttReading | null }): 
   const adjust = (): void => setWantsFullRead(false);
   useBackAction(fullRead && !reopened ? adjust : null);
 
+  const { scroller, nextShot } = useNextShot(reopened, () => {
+    change(newPuttValues(settings.breakEntry));
+    saving.startOver();
+    adjust();
+  });
+
   function chooseBreakEntry(breakEntry: PuttValues['breakEntry']): void {
     change({ breakEntry });
     void attempt(() => changeSettings({ breakEntry }));
   }
 
-  const nextPutt = (
-    <Button look="secondary" label="Next putt" onPress={() => startNewShot('putt')} />
-  );
+  const nextPutt = <Button look="secondary" label="Next putt" onPress={nextShot} />;
 
-  if (fullRead) {
-    return (
-      <Page
-        key="read"
-        title="Your read"
-        accessory={<Button look="compact" icon="sliders" label="Adjust" onPress={adjust} />}
-        actions={
-          <>
-            {nextPutt}
-            <SaveButton saving={saving} />
-          </>
-        }
-      >
-        <EditingBar record={reopened} />
-        <FullRead putt={fullRead} />
-      </Page>
-    );
-  }
-
-  return (
+  const readPage = fullRead && (
     <Page
-      title="Putt"
-      accessory={<StimpButton stimp={stimp} setStimp={setStimp} />}
-      pinned={<PuttGlance reading={reading} />}
-      problem={problem}
+      title="Your read"
+      accessory={<Button look="compact" icon="sliders" label="Adjust" onPress={adjust} />}
       actions={
         <>
           {nextPutt}
-          <Button
-            label="Calculate"
-            disabled={!reading.value}
-            onPress={() => setWantsFullRead(true)}
-          />
+          <SaveButton saving={saving} />
         </>
       }
     >
       <EditingBar record={reopened} />
-      <PuttFields
-        values={values}
-        stimp={stimp}
-        stepLengthFt={(asSaved ?? settings).stepLengthFt}
-        foundBreaks={foundBreaks}
-        change={change}
-        onBreakEntry={chooseBreakEntry}
-      />
+      <FullRead putt={fullRead} />
     </Page>
+  );
+
+  return (
+    <Covered by={readPage}>
+      <Page
+        title="Putt"
+        accessory={<StimpButton stimp={stimp} setStimp={setStimp} />}
+        pinned={<PuttGlance reading={reading} />}
+        problem={problem}
+        scroller={scroller}
+        actions={
+          <>
+            {nextPutt}
+            <Button
+              label="Calculate"
+              disabled={!reading.value}
+              onPress={() => setWantsFullRead(true)}
+            />
+          </>
+        }
+      >
+        <EditingBar record={reopened} />
+        <PuttFields
+          values={values}
+          stimp={stimp}
+          stepLengthFt={(asSaved ?? settings).stepLengthFt}
+          foundBreaks={foundBreaks}
+          change={change}
+          onBreakEntry={chooseBreakEntry}
+        />
+      </Page>
+    </Covered>
   );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { confirmDone } from '@/components/ui/toast';
+import { useSteady } from '@/components/ui/use-steady';
 import { useWrite } from '@/components/ui/use-write';
 import { saveRecord, stamp } from '@/lib/data/history';
 import { reopenRecord } from '@/lib/data/open-shots';
@@ -17,7 +18,9 @@ export interface Saving {
   problem: string | undefined;
   setAsking: (isAsking: boolean) => void;
   setNote: (note: string) => void;
-  save: (as: 'new' | 'update') => Promise<void>;
+  save: (as: 'new' | 'update') => void;
+  /** Forgets the note and the last save, for a shot that has nothing to do with the one before. */
+  startOver: () => void;
 }
 
 /**
@@ -28,14 +31,22 @@ export function useSaving(
   shot: Unsaved<NotedRecord> | undefined,
   reopened: NotedRecord | null,
 ): Saving {
-  const { attempt, isBusy, problem } = useWrite();
+  const { attempt, isBusy, problem, forgetProblem } = useWrite();
   const [isAsking, setAsking] = useState(false);
   const [note, setNote] = useState(reopened?.note ?? '');
   // Chosen before the tap, so a double tap or a retry writes one record.
   const [newId, setNewId] = useState(() => randomUUID());
   const [lastSaved, setLastSaved] = useState<string | null>(null);
 
-  async function save(as: 'new' | 'update'): Promise<void> {
+  function startOver(): void {
+    setLastSaved(null);
+    setNewId(randomUUID());
+    setNote('');
+    setAsking(false);
+    forgetProblem();
+  }
+
+  const save = useSteady(async (as: 'new' | 'update') => {
     if (!shot) return;
     const previous = as === 'update' ? reopened : null;
     const record = { ...shot, ...stamp(previous?.id ?? newId, previous), note };
@@ -43,11 +54,9 @@ export function useSaving(
 
     confirmDone(previous ? 'Updated in History' : 'Saved to History');
     if (reopened) return reopenRecord(record);
+    startOver();
     setLastSaved(JSON.stringify(shot));
-    setNewId(randomUUID());
-    setNote('');
-    setAsking(false);
-  }
+  });
 
   const isSaved = lastSaved !== null && lastSaved === JSON.stringify(shot);
   return {
@@ -61,5 +70,6 @@ export function useSaving(
     setAsking,
     setNote,
     save,
+    startOver,
   };
 }

@@ -1,26 +1,29 @@
-import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { space } from '@/constants/theme';
 
+import type { Scroller } from './field-scroll';
 import { optionInk, OptionTile } from './option-tile';
 import type { ChoiceProps } from './segmented';
 import { Type } from './type';
+import { useSteady } from './use-steady';
 import { useViewport } from './use-viewport';
 
 /** Named choices in a row that runs off the edge of the screen, centered on the chosen one. */
 export function ChoiceStrip<T>({ label, choices, value, onChange }: ChoiceProps<T>): ReactElement {
   const { width } = useViewport();
   const isStill = useReducedMotion();
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scroller: Scroller = useRef(null);
   const layouts = useRef(new Map<T, LayoutRectangle>());
 
-  function center(chosen: T, animated: boolean): void {
+  const center = useSteady((chosen: T, animated: boolean) => {
     const tile = layouts.current.get(chosen);
     if (!tile) return;
     scroller.current?.scrollTo({ x: Math.max(0, tile.x + (tile.width - width) / 2), animated });
-  }
+  });
+  useEffect(() => center(value, !isStill), [value, isStill, center]);
 
   return (
     <ScrollView
@@ -43,10 +46,7 @@ export function ChoiceStrip<T>({ label, choices, value, onChange }: ChoiceProps<
             layouts.current.set(choice.value, layout);
             if (choice.value === value) center(value, false);
           }}
-          onPress={() => {
-            onChange(choice.value);
-            center(choice.value, !isStill);
-          }}
+          onPress={() => onChange(choice.value)}
         >
           <Type variant="control" color={optionInk(choice.value === value)}>
             {choice.label}

@@ -5,6 +5,7 @@ import {
   type ComponentRef,
   type ReactElement,
   type ReactNode,
+  type RefObject,
 } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
@@ -14,12 +15,19 @@ import { space } from '@/constants/theme';
 const LABEL_ROOM = 24;
 
 export type FieldHandle = ComponentRef<typeof TextInput>;
+export type Scroller = RefObject<ComponentRef<typeof ScrollView> | null>;
 
 const FocusedField = createContext<(field: FieldHandle | null) => void>(() => {});
 
+interface FieldScrollProps {
+  scroller?: Scroller;
+  children: ReactNode;
+}
+
 /** Scrolls a form, and brings the field being typed in back into view when the keyboard rises. */
-export function FieldScroll({ children }: { children: ReactNode }): ReactElement {
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+export function FieldScroll({ scroller: lent, children }: FieldScrollProps): ReactElement {
+  const own: Scroller = useRef(null);
+  const scroller = lent ?? own;
   const content = useRef<ComponentRef<typeof View>>(null);
   const focused = useRef<FieldHandle | null>(null);
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ink, space } from '@/constants/theme';
 
-import { FieldScroll } from './field-scroll';
+import { FieldScroll, type Scroller } from './field-scroll';
 import { IconButton } from './icon-button';
 import { Notice } from './notice';
 import { Row } from './row';
@@ -30,11 +30,12 @@ interface PageProps {
   problem?: string;
   /** The children scroll themselves. */
   isList?: boolean;
+  scroller?: Scroller;
   children: ReactNode;
 }
 
 export function Page(props: PageProps): ReactElement {
-  const { title, hasBack, accessory, pinned, actions, problem, isList, children } = props;
+  const { title, hasBack, accessory, pinned, actions, problem, isList, scroller, children } = props;
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const { isLargeType } = useViewport();
@@ -82,7 +83,7 @@ export function Page(props: PageProps): ReactElement {
           {isList ? (
             children
           ) : (
-            <FieldScroll>
+            <FieldScroll scroller={scroller}>
               {isLargeType && pinned}
               {children}
             </FieldScroll>

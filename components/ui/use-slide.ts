@@ -1,6 +1,8 @@
-import { useEffect, useRef, useState, type ComponentRef, type RefObject } from 'react';
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Scroller } from './field-scroll';
 
 /** With no scrolling for this long after the finger lifts, a fling is over. */
 const REST_MS = 150;
@@ -16,7 +18,7 @@ interface SlideOptions {
 }
 
 interface Slide {
-  scroller: RefObject<ComponentRef<typeof ScrollView> | null>;
+  scroller: Scroller;
   handlers: ScrollViewProps;
   /** A stop near the middle. It moves in strides, so that scrolling seldom causes a render. */
   nearMiddle: number;
@@ -26,7 +28,7 @@ interface Slide {
 
 /** Makes a horizontal ScrollView choose as it is slid, and follow choices made any other way. */
 export function useSlide({ pitch, chosen, onSlide }: SlideOptions): Slide {
-  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scroller: Scroller = useRef(null);
   const [nearMiddle, setNearMiddle] = useState(chosen ?? 0);
   const [isSliding, setSliding] = useState(false);
   const animated = !useReducedMotion();

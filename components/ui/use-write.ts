@@ -8,6 +8,7 @@ interface Write {
   isBusy: boolean;
   /** Why the last write failed. */
   problem: string | undefined;
+  forgetProblem: () => void;
 }
 
 export function useWrite(): Write {
@@ -23,5 +24,5 @@ export function useWrite(): Write {
     return failure === null;
   }
 
-  return { attempt, isBusy, problem };
+  return { attempt, isBusy, problem, forgetProblem: () => setProblem(undefined) };
 }
