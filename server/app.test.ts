@@ -134,6 +134,17 @@ describe('a bad question', () => {
     expect(model.calls).toEqual([]);
   });
 
+  test.each([
+    [{ ...QUESTION, notes: undefined }, /\. Check notes\.$/],
+    [{ ...QUESTION, lie: '<b>lake', windMph: '10' }, /\. Check lie, windMph\.$/],
+    [{ ...QUESTION, '<b>hand': 'left' }, /\. Send one JSON object with only lie, .*, notes\.$/],
+    ['{"<b>lie":', /\. Send one JSON object/],
+  ])('is told which field is at fault, and never its own text: %#', async (body, advice) => {
+    const { message } = await (await start()).ask(body);
+    expect(message).toMatch(advice);
+    expect(message).not.toContain('<b>');
+  });
+
   test('a body over 8 KB is refused when it comes with no length, too', async () => {
     const { ask } = await start();
     const body = new Blob(['x'.repeat(9000)]).stream();

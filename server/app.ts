@@ -2,12 +2,12 @@ import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 
-import { CADDY_PATH, questionSchema, type Question } from '@/lib/caddy/contract';
-import { parseJsonAs } from '@/lib/json';
+import { CADDY_PATH } from '@/lib/caddy/contract';
 
 import { CaddyError } from './caddy-error';
 import { createLimits } from './limits';
 import { askModel } from './model';
+import { readQuestion } from './read-question';
 import { askRulebook } from './rulebook';
 import type { ServerSettings } from './settings';
 
@@ -76,15 +76,6 @@ function isWelcome(c: Context, allowedOrigins: readonly string[]): boolean {
   const { origin, host = '' } = c.req.header();
   if (origin === undefined || allowedOrigins.includes(origin)) return true;
   return LOOPBACK_HOST.test(host) && origin === `http://${host}`;
-}
-
-async function readQuestion(c: Context): Promise<Question> {
-  if (!/^application\/json\s*(;|$)/i.test(c.req.header('Content-Type') ?? '')) {
-    throw new CaddyError('not_json');
-  }
-  const question = parseJsonAs(questionSchema, await c.req.text());
-  if (!question) throw new CaddyError('invalid');
-  return question;
 }
 
 function refuse(c: Context, { code, message, status }: CaddyError): Response {

@@ -2,7 +2,7 @@ import { CADDY_SLOW_MESSAGE } from '@/lib/caddy/contract';
 
 /** Each way a question can fail: its status, its code on the wire, and what the golfer reads. */
 const FAILURES = {
-  invalid: [400, 'invalid_request', 'The caddy could not read that shot. Check it and try again.'],
+  invalid: [400, 'invalid_request', 'The caddy could not read that shot.'],
   not_json: [415, 'invalid_request', 'The caddy takes questions as JSON only.'],
   too_large: [413, 'too_large', 'That question is too long. Shorten your notes and try again.'],
   origin: [403, 'forbidden_origin', 'The caddy server does not take questions from this site.'],
@@ -21,13 +21,17 @@ export class CaddyError extends Error {
   readonly status: Failure[0];
   readonly code: Failure[1];
 
-  /** `hint` is for the operator's log. It holds nothing that a caller or a model wrote. */
+  /**
+   * `hint` is for the operator's log, and `advice` ends the caller's message. Neither holds
+   * anything that a caller or a model wrote.
+   */
   constructor(
     kind: keyof typeof FAILURES,
     readonly hint = '',
+    advice = '',
   ) {
     const [status, code, message] = FAILURES[kind];
-    super(message);
+    super(`${message} ${advice}`.trim());
     this.status = status;
     this.code = code;
   }
