@@ -123,6 +123,20 @@ test('after Next putt, the very same putt saves as another record', async () => 
   expect(await storedRecords()).toHaveLength(2);
 });
 
+test('a putt stops saying Saved once its record is deleted, and can be saved again', async () => {
+  await tap('Calculate', 'Save', 'Save');
+  await openTab('Home');
+  await tap('History');
+  await openTab('Putt');
+  expect(button('Saved')).toBeDisabled();
+
+  await openTab('Home');
+  await tap('History', /^Delete Putt/, 'Delete');
+  await openTab('Putt');
+  await tap('Save', 'Save');
+  expect(await storedRecords()).toHaveLength(1);
+});
+
 test('Next putt takes nothing from a save that failed', async () => {
   await type({ Steps: 12 });
   await tap('Calculate', 'Save');

@@ -1,8 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { GolfCaddy } from '@/app/golf-caddy';
 
 import { killApp } from './fresh-data';
+
+/** The tab navigator renders once more on a timer, a frame and 32 ms after each switch. */
+const TAB_SWITCH_MS = 70;
 
 export const button = (name: string | RegExp) => screen.getAllByRole('button', { name }).at(-1)!;
 export const field = (label: string) =>
@@ -13,6 +18,7 @@ export const field = (label: string) =>
 export async function launch() {
   await render(<GolfCaddy />);
   await screen.findByRole('button', { name: 'History' });
+  await act(() => sleep(TAB_SWITCH_MS));
 }
 
 export async function relaunch() {
@@ -33,7 +39,7 @@ export async function choose(name: string | RegExp) {
 }
 
 export async function openTab(name: string) {
-  await press(screen.getByLabelText(name));
+  await press(screen.getAllByLabelText(name).at(-1)!);
 }
 
 export async function type(fields: Record<string, string | number>) {
@@ -43,10 +49,11 @@ export async function type(fields: Record<string, string | number>) {
   }
 }
 
-/** Presses, and lets the reads and writes that the press began run to their end. */
+/** Presses, and lets the reads, writes and tab switch that the press began run to their end. */
 async function press(target: Parameters<typeof fireEvent.press>[0]) {
   await act(async () => {
     await fireEvent.press(target);
     await new Promise(setImmediate);
   });
+  await act(() => sleep(TAB_SWITCH_MS));
 }

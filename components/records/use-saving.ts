@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { confirmDone } from '@/components/ui/toast';
 import { useSteady } from '@/components/ui/use-steady';
 import { useWrite } from '@/components/ui/use-write';
-import { saveRecord, stamp } from '@/lib/data/history';
+import { saveRecord, stamp, useHistory } from '@/lib/data/history';
 import { reopenRecord } from '@/lib/data/open-shots';
 import type { NotedRecord, Unsaved } from '@/lib/data/records';
 
@@ -36,7 +36,10 @@ export function useSaving(
   const [note, setNote] = useState(reopened?.note ?? '');
   // Chosen before the tap, so a double tap or a retry writes one record.
   const [newId, setNewId] = useState(() => randomUUID());
-  const [lastSaved, setLastSaved] = useState<string | null>(null);
+  const [lastSaved, setLastSaved] = useState<{ id: string; shot: string } | null>(null);
+  const isDeleted = useHistory(
+    ({ records }) => !!lastSaved && !!records && !records.some(({ id }) => id === lastSaved.id),
+  );
 
   function startOver(): void {
     setLastSaved(null);
@@ -55,10 +58,10 @@ export function useSaving(
     confirmDone(previous ? 'Updated in History' : 'Saved to History');
     if (reopened) return reopenRecord(record);
     startOver();
-    setLastSaved(JSON.stringify(shot));
+    setLastSaved({ id: record.id, shot: JSON.stringify(shot) });
   });
 
-  const isSaved = lastSaved !== null && lastSaved === JSON.stringify(shot);
+  const isSaved = lastSaved !== null && !isDeleted && lastSaved.shot === JSON.stringify(shot);
   return {
     canSave: shot !== undefined && !isSaved,
     isSaved,
