@@ -33,7 +33,13 @@ function HistoryPage(): ReactElement {
   return (
     <Page title="History" hasBack isList>
       <View style={styles.top}>
-        <ChoiceStrip label="Filter by tool" choices={FILTERS} value={tool} onChange={setTool} />
+        <ChoiceStrip
+          isSnug
+          label="Filter by tool"
+          choices={FILTERS}
+          value={tool}
+          onChange={setTool}
+        />
         <UnreadableNotice count={unreadable} />
       </View>
       {records ? (

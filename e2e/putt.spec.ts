@@ -1,27 +1,33 @@
 import { expect, test } from './fixtures';
 import { centerOf } from './golfer';
 
-test('a single-break putt takes five touches, with no keyboard and no scrolling', async ({
-  golfer,
-  page,
-}) => {
-  const touch = async (locator) => {
-    const { x, y } = await centerOf(locator);
-    await page.touchscreen.tap(x, y);
-  };
-  await touch(golfer.button(/^Putt Calculator/));
-  await expect(golfer.option('Steps', '5')).toBeInViewport();
-  await golfer.slide(await centerOf(golfer.option('Steps', '6')), { x: -230, y: 0 });
-  await expect(golfer.field('Steps')).toHaveValue('7');
-  await touch(golfer.option('Slope', '2% Uphill'));
-  await touch(golfer.option('Side to aim', /^Aim left/));
-  await expect(golfer.option('Break', '3 in')).toBeInViewport({ ratio: 1 });
-  await touch(golfer.option('Break', '3 in'));
+for (const [width, height] of [
+  [390, 844],
+  [360, 640],
+] as const) {
+  test(`at ${width}×${height}, a single-break putt takes five touches, with no keyboard and no scrolling`, async ({
+    golfer,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    const touch = async (locator) => {
+      const { x, y } = await centerOf(locator);
+      await page.touchscreen.tap(x, y);
+    };
+    await touch(golfer.button(/^Putt Calculator/));
+    await expect(golfer.option('Steps', '5')).toBeInViewport();
+    await golfer.slide(await centerOf(golfer.option('Steps', '6')), { x: -230, y: 0 });
+    await expect(golfer.field('Steps')).toHaveValue('7');
+    await touch(golfer.option('Slope', '2% Uphill'));
+    await touch(golfer.option('Side to aim', /^Aim left/));
+    await expect(golfer.option('Break', '2 in')).toBeInViewport({ ratio: 1 });
+    await touch(golfer.option('Break', '2 in'));
 
-  await expect(golfer.answer).toContainText('3 in left');
-  await expect(golfer.figure('Adjusted')).toContainText('24.4 ft');
-  await expect(page.locator('input:focus')).toHaveCount(0);
-});
+    await expect(golfer.answer).toContainText('2 in left');
+    await expect(golfer.figure('Adjusted')).toContainText('24.4 ft');
+    await expect(page.locator('input:focus')).toHaveCount(0);
+  });
+}
 
 test('a typed value between the tiles is kept, across tabs too', async ({ golfer }) => {
   await golfer.open('Putt');

@@ -152,3 +152,11 @@ test('a long History mounts a screenful of rows, also after it has been out of s
   await expect(golfer.rows.filter({ hasText: 'Newest' })).toBeInViewport();
   expect(await page.getByTestId('history-row').count()).toBeLessThan(40);
 });
+
+test('at 360 wide, every filter of History is in view', async ({ golfer, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await golfer.open('History');
+  for (const filter of ['All', 'AI Caddy']) {
+    await expect(golfer.option('Filter by tool', filter)).toBeInViewport({ ratio: 1 });
+  }
+});

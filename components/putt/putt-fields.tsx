@@ -53,6 +53,19 @@ export function PuttFields(props: PuttFieldsProps): ReactElement {
         onChange={(entry) => change({ slopePct: entry })}
       />
 
+      {segments.map((segment, index) => (
+        <SegmentFields
+          key={index}
+          segment={segment}
+          index={index}
+          isOnly={segments.length === 1}
+          breakEntry={breakEntry}
+          foundIn={foundBreaks[index] ?? null}
+          stimp={stimp}
+          change={change}
+        />
+      ))}
+
       <Row style={styles.tools}>
         <Button
           look="link"
@@ -76,19 +89,6 @@ export function PuttFields(props: PuttFieldsProps): ReactElement {
           />
         )}
       </Row>
-
-      {segments.map((segment, index) => (
-        <SegmentFields
-          key={index}
-          segment={segment}
-          index={index}
-          isOnly={segments.length === 1}
-          breakEntry={breakEntry}
-          foundIn={foundBreaks[index] ?? null}
-          stimp={stimp}
-          change={change}
-        />
-      ))}
     </View>
   );
 }

@@ -22,16 +22,20 @@ import { StrokeFigure } from './stroke-figure';
 
 /** The height that a single-break putt's inputs need. The picture gets what is left. */
 const INPUTS_HEIGHT = 440;
+/** As a share of its height. A short picture is narrower too, so the words keep to one line. */
+const WIDEST_TURF = 0.66;
 
 /** The live answer above the inputs. */
 export function PuttGlance({ reading }: { reading: Outcome<Unsaved<PuttReading>> }): ReactElement {
   const units = useUnits();
   const { width: column, isLargeType } = useViewport();
-  const height = clamp(useBodyHeight() - INPUTS_HEIGHT, 144, 184);
+  const height = clamp(useBodyHeight() - INPUTS_HEIGHT, 128, 184);
   const { value: putt, problem } = reading;
   if (!putt) return <NoAnswer problem={problem} height={height} />;
 
-  const size = { width: Math.round(column * 0.46 - 68), height: height - 2 * FRINGE_WIDTH };
+  const turfHeight = height - 2 * FRINGE_WIDTH;
+  const turfWidth = Math.min(column * 0.46 - 68, turfHeight * WIDEST_TURF);
+  const size = { width: Math.round(turfWidth), height: turfHeight };
   const headline = aimHeadline(putt, units);
   const atCup = aimAtCup(putt, units);
 

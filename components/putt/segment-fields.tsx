@@ -7,6 +7,7 @@ import { Pair } from '@/components/ui/pair';
 import { Segmented } from '@/components/ui/segmented';
 import { Stepper } from '@/components/ui/stepper';
 import type { EntryMethod } from '@/components/ui/use-number-field';
+import { useViewport } from '@/components/ui/use-viewport';
 import { ink, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import { isValid, type Entry } from '@/lib/forms/entry';
@@ -43,6 +44,7 @@ export function SegmentFields(props: SegmentFieldsProps): ReactElement {
   const { segment, index, isOnly, breakEntry, foundIn, stimp, change } = props;
   const { lengthPct, direction, breakIn, sideSlopePct, overrideIn } = segment;
   const units = useUnits();
+  const { isShort } = useViewport();
   const title = `Segment ${index + 1}`;
   const named = (field: string): string => (isOnly ? field : `${title} ${field.toLowerCase()}`);
 
@@ -61,7 +63,7 @@ export function SegmentFields(props: SegmentFieldsProps): ReactElement {
   }
 
   return (
-    <View style={!isOnly && styles.oneOfSeveral}>
+    <View style={isOnly ? { marginTop: isShort ? space.sm : space.lg } : styles.oneOfSeveral}>
       {!isOnly && (
         <View style={styles.length}>
           <Pair>
@@ -130,9 +132,9 @@ export function SegmentFields(props: SegmentFieldsProps): ReactElement {
 
 const styles = StyleSheet.create({
   oneOfSeveral: {
-    paddingBottom: space.md,
-    marginBottom: 12,
-    borderBottomWidth: 1,
+    marginTop: space.md,
+    paddingTop: 12,
+    borderTopWidth: 1,
     borderColor: ink.hairline,
   },
   length: { marginBottom: space.sm },

@@ -11,8 +11,14 @@ import { Type } from './type';
 import { useSteady } from './use-steady';
 import { useViewport } from './use-viewport';
 
+interface ChoiceStripProps<T> extends ChoiceProps<T> {
+  /** For a few choices, which then share a small phone's width instead of running off it. */
+  isSnug?: boolean;
+}
+
 /** Named choices in a row that runs off the edge of the screen, centered on the chosen one. */
-export function ChoiceStrip<T>({ label, choices, value, onChange }: ChoiceProps<T>): ReactElement {
+export function ChoiceStrip<T>(props: ChoiceStripProps<T>): ReactElement {
+  const { label, choices, value, isSnug, onChange } = props;
   const { width } = useViewport();
   const isStill = useReducedMotion();
   const scroller: Scroller = useRef(null);
@@ -34,14 +40,14 @@ export function ChoiceStrip<T>({ label, choices, value, onChange }: ChoiceProps<
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.tiles}
+      contentContainerStyle={[styles.tiles, isSnug && styles.snugTiles]}
     >
       {choices.map((choice) => (
         <OptionTile
           key={choice.label}
           label={choice.label}
           isChosen={choice.value === value}
-          style={styles.tile}
+          style={isSnug ? styles.snugTile : styles.tile}
           onLayout={({ nativeEvent: { layout } }) => {
             layouts.current.set(choice.value, layout);
             if (choice.value === value) center(value, false);
@@ -61,4 +67,6 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
   tiles: { gap: 6, paddingHorizontal: space.md },
   tile: { paddingHorizontal: 9 },
+  snugTiles: { flexGrow: 1, gap: space.xs },
+  snugTile: { flexGrow: 1, paddingHorizontal: space.xs },
 });

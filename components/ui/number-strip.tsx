@@ -26,7 +26,7 @@ const DRAWN_TILES = 11;
 export function NumberStrip(props: NumberFieldProps & { hint?: string | null }): ReactElement {
   const { label, hint, range, value, directions, onChange } = props;
   const { name, units, unit, input, problem } = useNumberField(props);
-  const { width, fontScale } = useViewport();
+  const { width, fontScale, isShort } = useViewport();
   const values = useMemo(() => thumbValues(range, units), [range, units]);
   const tileWidth = TILE.width * fontScale;
   const pitch = tileWidth + TILE.gap;
@@ -76,7 +76,7 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
         style={styles.strip}
         contentContainerStyle={{
           width: width + pitch * (values.length - 1),
-          height: TILE.height * fontScale,
+          height: (isShort ? TOUCH_SIZE : TILE.height) * fontScale,
         }}
         {...handlers}
       >
