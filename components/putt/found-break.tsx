@@ -5,59 +5,70 @@ import { Button } from '@/components/ui/button';
 import { Pair } from '@/components/ui/pair';
 import { Stepper } from '@/components/ui/stepper';
 import { Type } from '@/components/ui/type';
+import { space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import { isValid, type Entry } from '@/lib/forms/entry';
+import { editSegment, type PuttValues } from '@/lib/forms/putt-form';
+import type { LiveForm } from '@/lib/forms/use-live-form';
 import { RANGES } from '@/lib/golf/ranges';
 import { roundTo } from '@/lib/golf/rounding';
 import { amount } from '@/lib/words/amounts';
-import { scaledBreakWords } from '@/lib/words/putt-words';
+import { scaledBreakWords, segmentFieldName } from '@/lib/words/putt-words';
 
 const NONE_FOUND: Entry = { text: '', problem: '' };
 
 interface FoundBreakProps {
-  spokenLabel: string;
+  index: number;
+  isOnly: boolean;
   foundIn: number | null;
   overrideIn: Entry | null;
   stimp: Entry;
-  onOverride: (overrideIn: Entry | null) => void;
+  change: LiveForm<PuttValues>['change'];
 }
 
 /** The break that the side slope gives. One tap overrides it, and one more brings it back. */
 export function FoundBreak(props: FoundBreakProps): ReactElement {
-  const { spokenLabel, overrideIn, stimp, onOverride } = props;
+  const { index, isOnly, overrideIn, stimp, change } = props;
   // One step changes every segment's break. The aim is drawn first, and these follow it.
   const foundIn = useDeferredValue(props.foundIn);
   const units = useUnits();
   const scaled = foundIn !== null && isValid(stimp) && scaledBreakWords(foundIn, stimp, units);
   const status = foundIn === null ? 'No break found' : 'Found from the slope';
 
+  function override(entry: Entry | null): void {
+    change(({ segments }) => ({ segments: editSegment(segments, index, { overrideIn: entry }) }));
+  }
+
   return (
-    <Pair>
-      <Stepper
-        label={overrideIn === null ? 'Break' : 'Your break'}
-        spokenLabel={spokenLabel}
-        range={RANGES.breakIn}
-        value={overrideIn ?? (foundIn === null ? NONE_FOUND : roundTo(foundIn, 0.1))}
-        onChange={onOverride}
-      />
-      <View style={styles.status}>
-        {overrideIn === null ? (
-          <Type variant="small">{scaled || status}</Type>
-        ) : (
-          <Button
-            look="link"
-            icon="rotate-ccw"
-            label={
-              foundIn === null ? 'Use the slope' : `Back to ${amount(foundIn, 'inches', units)}`
-            }
-            onPress={() => onOverride(null)}
-          />
-        )}
-      </View>
-    </Pair>
+    <View style={styles.found}>
+      <Pair>
+        <Stepper
+          label={overrideIn === null ? 'Break' : 'Your break'}
+          spokenLabel={segmentFieldName('Break', index, isOnly)}
+          range={RANGES.breakIn}
+          value={overrideIn ?? (foundIn === null ? NONE_FOUND : roundTo(foundIn, 0.1))}
+          onChange={override}
+        />
+        <View style={styles.status}>
+          {overrideIn === null ? (
+            <Type variant="small">{scaled || status}</Type>
+          ) : (
+            <Button
+              look="link"
+              icon="rotate-ccw"
+              label={
+                foundIn === null ? 'Use the slope' : `Back to ${amount(foundIn, 'inches', units)}`
+              }
+              onPress={() => override(null)}
+            />
+          )}
+        </View>
+      </Pair>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  found: { marginTop: space.sm },
   status: { flexGrow: 1, justifyContent: 'center', paddingTop: 19 },
 });

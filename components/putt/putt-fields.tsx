@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -19,6 +19,7 @@ import { pacedFeet } from '@/lib/golf/putt';
 import { LIMITS, RANGES } from '@/lib/golf/ranges';
 import { amount, SLOPE_DIRECTIONS } from '@/lib/words/amounts';
 
+import { FoundBreak } from './found-break';
 import { SegmentFields } from './segment-fields';
 
 interface PuttFieldsProps {
@@ -53,18 +54,21 @@ export function PuttFields(props: PuttFieldsProps): ReactElement {
         onChange={(entry) => change({ slopePct: entry })}
       />
 
-      {segments.map((segment, index) => (
-        <SegmentFields
-          key={index}
-          segment={segment}
-          index={index}
-          isOnly={segments.length === 1}
-          breakEntry={breakEntry}
-          foundIn={foundBreaks[index] ?? null}
-          stimp={stimp}
-          change={change}
-        />
-      ))}
+      {segments.map((segment, index) => {
+        const shared = { index, isOnly: segments.length === 1, stimp, change };
+        return (
+          <Fragment key={index}>
+            <SegmentFields {...shared} segment={segment} breakEntry={breakEntry} />
+            {breakEntry === 'slope' && (
+              <FoundBreak
+                {...shared}
+                foundIn={foundBreaks[index] ?? null}
+                overrideIn={segment.overrideIn}
+              />
+            )}
+          </Fragment>
+        );
+      })}
 
       <Row style={styles.tools}>
         <Button

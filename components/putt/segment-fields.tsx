@@ -12,6 +12,7 @@ import { ink, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import { isValid, type Entry } from '@/lib/forms/entry';
 import {
+  editSegment,
   rebalance,
   removeSegment,
   type PuttValues,
@@ -20,9 +21,7 @@ import {
 import type { LiveForm } from '@/lib/forms/use-live-form';
 import { oppositeSide, SIDES } from '@/lib/golf/putt';
 import { RANGES } from '@/lib/golf/ranges';
-import { scaledBreakWords, slopeFeel } from '@/lib/words/putt-words';
-
-import { FoundBreak } from './found-break';
+import { scaledBreakWords, segmentFieldName, slopeFeel } from '@/lib/words/putt-words';
 
 const AIM_CHOICES = SIDES.map((side) => ({
   value: side,
@@ -35,26 +34,21 @@ interface SegmentFieldsProps {
   index: number;
   isOnly: boolean;
   breakEntry: PuttValues['breakEntry'];
-  foundIn: number | null;
   stimp: Entry;
   change: LiveForm<PuttValues>['change'];
 }
 
 export function SegmentFields(props: SegmentFieldsProps): ReactElement {
-  const { segment, index, isOnly, breakEntry, foundIn, stimp, change } = props;
-  const { lengthPct, direction, breakIn, sideSlopePct, overrideIn } = segment;
+  const { segment, index, isOnly, breakEntry, stimp, change } = props;
+  const { lengthPct, direction, breakIn, sideSlopePct } = segment;
   const units = useUnits();
   const { isShort } = useViewport();
   const title = `Segment ${index + 1}`;
-  const named = (field: string): string => (isOnly ? field : `${title} ${field.toLowerCase()}`);
+  const named = (field: string): string => segmentFieldName(field, index, isOnly);
 
   function edit(patch: Partial<SegmentValues>): void {
-    change(({ segments }) => ({
-      segments: segments.map((each, i) => (i === index ? { ...each, ...patch } : each)),
-    }));
+    change(({ segments }) => ({ segments: editSegment(segments, index, patch) }));
   }
-
-  const override = (entry: Entry | null): void => edit({ overrideIn: entry });
 
   // A thumb keeps the total at 100. Typing sets only this one, so that three can be typed in turn.
   function editLength(length: Entry, method: EntryMethod): void {
@@ -115,17 +109,6 @@ export function SegmentFields(props: SegmentFieldsProps): ReactElement {
           onChange={(entry) => edit({ sideSlopePct: entry, overrideIn: null })}
         />
       )}
-      {breakEntry === 'slope' && (
-        <View style={styles.found}>
-          <FoundBreak
-            spokenLabel={named('Break')}
-            foundIn={foundIn}
-            overrideIn={overrideIn}
-            stimp={stimp}
-            onOverride={override}
-          />
-        </View>
-      )}
     </View>
   );
 }
@@ -139,5 +122,4 @@ const styles = StyleSheet.create({
   },
   length: { marginBottom: space.sm },
   remove: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
-  found: { marginTop: space.sm },
 });

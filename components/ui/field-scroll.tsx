@@ -7,7 +7,7 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 
 import { space } from '@/constants/theme';
 
@@ -28,12 +28,12 @@ interface FieldScrollProps {
 export function FieldScroll({ scroller: lent, children }: FieldScrollProps): ReactElement {
   const own: Scroller = useRef(null);
   const scroller = lent ?? own;
-  const content = useRef<ComponentRef<typeof View>>(null);
   const focused = useRef<FieldHandle | null>(null);
 
   function revealFocused(): void {
-    if (!content.current) return;
-    focused.current?.measureLayout(content.current, (_x, y) =>
+    const content = scroller.current?.getInnerViewRef();
+    if (!content) return;
+    focused.current?.measureLayout(content, (_x, y) =>
       scroller.current?.scrollTo({ y: y - LABEL_ROOM, animated: false }),
     );
   }
@@ -47,12 +47,10 @@ export function FieldScroll({ scroller: lent, children }: FieldScrollProps): Rea
       ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.fill}
+      contentContainerStyle={styles.content}
       onLayout={revealFocused}
     >
-      <View ref={content} collapsable={false} style={[styles.fill, styles.content]}>
-        <FocusedField value={setFocused}>{children}</FocusedField>
-      </View>
+      <FocusedField value={setFocused}>{children}</FocusedField>
     </ScrollView>
   );
 }
@@ -63,6 +61,5 @@ export function useFocusReport(): (field: FieldHandle | null) => void {
 }
 
 const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-  content: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: 12 },
+  content: { flexGrow: 1, paddingHorizontal: space.md, paddingVertical: space.sm, gap: 12 },
 });

@@ -46,10 +46,12 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
   return (
     <View>
       <Row>
-        <Row style={styles.lead}>
-          <Type variant="caption">{label}</Type>
-          {hint && <Type variant="small">{hint}</Type>}
-        </Row>
+        <Type variant="caption">{label}</Type>
+        {hint && (
+          <Type variant="small" style={styles.hint}>
+            {hint}
+          </Type>
+        )}
         <View style={styles.typed}>
           {directions && (
             <DirectionToggle name={name} value={value} directions={directions} onFlip={onPick} />
@@ -145,7 +147,7 @@ function nearestIndex(values: readonly number[], target: number): number {
 }
 
 const styles = StyleSheet.create({
-  lead: { flexGrow: 1, flexShrink: 1, flexBasis: 100, justifyContent: 'flex-start' },
+  hint: { flexGrow: 1, maxWidth: '100%' },
   typed: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   input: {
     minHeight: TOUCH_SIZE,

@@ -1,7 +1,7 @@
 // Props that the phone and the web spell differently.
 
 /** For a Pressable: a press shows from the first frame of a touch. */
-export const NO_PRESS_DELAY = { unstable_pressDelay: 0 };
+export const PRESS_TIMING = { unstable_pressDelay: 0 };
 
 /** For a View that is behind another: focus and screen readers pass it by. */
 export const OUT_OF_REACH = { 'aria-hidden': true };

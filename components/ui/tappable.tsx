@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'reac
 
 import { TOUCH_SIZE } from '@/constants/theme';
 
-import { NO_PRESS_DELAY } from './platform-props';
+import { PRESS_TIMING } from './platform-props';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'role'> {
   /** What a screen reader says. A control without one does not compile. */
@@ -20,7 +20,7 @@ export function Tappable({ label, role = 'button', style, ...rest }: TappablePro
       role={role}
       aria-label={label}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      {...NO_PRESS_DELAY}
+      {...PRESS_TIMING}
       {...rest}
     />
   );

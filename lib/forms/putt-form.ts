@@ -137,6 +137,14 @@ export function removeSegment(segments: readonly SegmentValues[], index: number)
   return splitEvenly(segments.filter((_, each) => each !== index));
 }
 
+export function editSegment(
+  segments: readonly SegmentValues[],
+  index: number,
+  patch: Partial<SegmentValues>,
+): SegmentValues[] {
+  return segments.map((segment, each) => (each === index ? { ...segment, ...patch } : segment));
+}
+
 /** Sets one length, and lets the other segments make up the difference. */
 export function rebalance(
   segments: readonly SegmentValues[],

@@ -89,6 +89,11 @@ export function sideLabels(side: Side, aimSide: Aim['aimSide'], hand: Handedness
   return [side === aimSide ? 'High side' : 'Low side', putterSide];
 }
 
+/** "Segment 2 break", or "Break" where the putt is all one segment. */
+export function segmentFieldName(field: string, index: number, isOnly: boolean): string {
+  return isOnly ? field : `Segment ${index + 1} ${field.toLowerCase()}`;
+}
+
 export function slopeFeel(sideSlopePct: number): string {
   return SLOPE_FEELS[Math.ceil(sideSlopePct)] ?? '';
 }
