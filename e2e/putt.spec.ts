@@ -29,6 +29,18 @@ for (const [width, height] of [
   });
 }
 
+test('on a narrow phone, a long hint leaves its number on the label’s line', async ({
+  golfer,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 1000 });
+  await golfer.open('Putt');
+  await golfer.setStimp(13);
+  await golfer.type({ Break: 45 });
+  const hint = await centerOf(golfer.view.getByText('45 in → 59 in at stimp 13'));
+  expect((await centerOf(golfer.field('Break'))).y).toBeCloseTo(hint.y, 0);
+});
+
 test('a typed value between the tiles is kept, across tabs too', async ({ golfer }) => {
   await golfer.open('Putt');
   await golfer.type({ Break: 22.25, Steps: 31 });

@@ -21,6 +21,8 @@ import { useViewport } from './use-viewport';
 const TILE = { width: 48, height: 48, gap: 6 };
 /** Tiles are drawn this far either side of the middle: about a screen beyond each edge. */
 const DRAWN_TILES = 11;
+/** Down to this width a hint wraps in its place, and does not push the strip from under the thumb. */
+const HINT_WIDTH = 80;
 
 /** A strip of values to tap or slide, under a number that can be typed. */
 export function NumberStrip(props: NumberFieldProps & { hint?: string | null }): ReactElement {
@@ -48,7 +50,7 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
       <Row>
         <Type variant="caption">{label}</Type>
         {hint && (
-          <Type variant="small" style={styles.hint}>
+          <Type variant="small" style={{ flexGrow: 1, flexBasis: HINT_WIDTH * fontScale }}>
             {hint}
           </Type>
         )}
@@ -147,7 +149,6 @@ function nearestIndex(values: readonly number[], target: number): number {
 }
 
 const styles = StyleSheet.create({
-  hint: { flexGrow: 1, maxWidth: '100%' },
   typed: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   input: {
     minHeight: TOUCH_SIZE,
