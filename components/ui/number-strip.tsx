@@ -149,7 +149,13 @@ function nearestIndex(values: readonly number[], target: number): number {
 }
 
 const styles = StyleSheet.create({
-  typed: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  typed: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.xs,
+    marginLeft: 'auto',
+  },
   input: {
     minHeight: TOUCH_SIZE,
     padding: 0,
