@@ -1,9 +1,9 @@
 import { expect, test } from './fixtures';
 import { centerOf } from './golfer';
 
-for (const [width, height] of [
-  [390, 844],
-  [360, 640],
+for (const [width, height, lastWholeTile] of [
+  [390, 844, '3 in'],
+  [360, 640, '2 in'],
 ] as const) {
   test(`at ${width}×${height}, a single-break putt takes five touches, with no keyboard and no scrolling`, async ({
     golfer,
@@ -20,10 +20,10 @@ for (const [width, height] of [
     await expect(golfer.field('Steps')).toHaveValue('7');
     await touch(golfer.option('Slope', '2% Uphill'));
     await touch(golfer.option('Side to aim', /^Aim left/));
-    await expect(golfer.option('Break', '2 in')).toBeInViewport({ ratio: 1 });
-    await touch(golfer.option('Break', '2 in'));
+    await expect(golfer.option('Break', lastWholeTile)).toBeInViewport({ ratio: 1 });
+    await touch(golfer.option('Break', lastWholeTile));
 
-    await expect(golfer.answer).toContainText('2 in left');
+    await expect(golfer.answer).toContainText(`${lastWholeTile} left`);
     await expect(golfer.figure('Adjusted')).toContainText('24.4 ft');
     await expect(page.locator('input:focus')).toHaveCount(0);
   });

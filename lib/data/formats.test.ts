@@ -2,7 +2,7 @@ import { deviceStore } from '@/test-support/fake-store';
 import { freshInstall, storedRecords } from '@/test-support/fresh-data';
 
 import format1 from './fixtures/format-1.json';
-import { saveRecord, useHistory } from './history';
+import { readHistory, saveRecord } from './history';
 import { loadProfile, useProfile } from './profile';
 
 // The fixture is a real store, written by the app. Never edit it: every later version must open it.
@@ -29,7 +29,7 @@ test('a format 1 store opens whole', async () => {
   const saved = rowsOf('puttReadings', 'chipPlans', 'approachPlans', 'aiConsults');
   expect(saved).toHaveLength(7);
   expect(byId(await storedRecords())).toMatchObject(byId(saved));
-  expect(useHistory.getState().unreadable).toBe(0);
+  expect((await readHistory()).unreadable).toBe(0);
 });
 
 test('saving its records again finds each one where it lies', async () => {
