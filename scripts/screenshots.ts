@@ -1,14 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { chromium, type Browser } from '@playwright/test';
+import type { Browser } from '@playwright/test';
 
 import { ink } from '@/constants/theme';
 import { Golfer } from '@/e2e/golfer';
 import { enlargeType } from '@/e2e/large-type';
 import { tour } from '@/e2e/tour';
 
-import { findBrowser } from './browser';
-import { serveBuild } from './serve-build';
+import { withBrowser } from './with-browser';
 
 const FOLDER = 'dist/screenshots';
 const PHONES = [
@@ -21,16 +20,9 @@ const IN_THE_README = ['putt', 'putt-read', 'approach-uphill', 'caddy-form', 'ca
 const GLIDE_AND_SCROLL_MS = 600;
 
 /** Pictures every scene of the tour on each phone, and lays a few side by side for the README. */
-async function takeScreenshots(): Promise<void> {
-  const server = await serveBuild();
-  const browser = await chromium.launch({ executablePath: findBrowser() });
-  try {
-    await Promise.all(PHONES.map((phone) => pictureTour(browser, server.url, phone)));
-    await layOut(browser);
-  } finally {
-    await browser.close();
-    server.stop();
-  }
+async function takeScreenshots(browser: Browser, url: string): Promise<void> {
+  await Promise.all(PHONES.map((phone) => pictureTour(browser, url, phone)));
+  await layOut(browser);
 }
 
 async function pictureTour(
@@ -69,4 +61,4 @@ async function layOut(browser: Browser): Promise<void> {
   await page.locator('main').screenshot({ path: 'docs/screens.png' });
 }
 
-void takeScreenshots();
+void withBrowser(takeScreenshots);
