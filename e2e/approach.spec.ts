@@ -85,6 +85,21 @@ for (const [width, height] of [
   });
 }
 
+test('at 360 wide, the link to the chip calculator leaves the picture where it was', async ({
+  golfer,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await golfer.setUp();
+  await golfer.open('Approach');
+  const picture = golfer.view.getByRole('img', { name: /^The ball peaks/ });
+  await expect(golfer.answer).toContainText('9i 94%');
+  const before = await centerOf(picture);
+  await golfer.type({ 'To front': 20, 'To pin': 30 });
+  await expect(golfer.button('Try the chip calculator')).toBeInViewport({ ratio: 1 });
+  expect((await centerOf(picture)).y).toBeCloseTo(before.y, 0);
+});
+
 test('a saved plan reopens as saved after its club is deleted, until the shot is edited', async ({
   golfer,
 }) => {

@@ -10,6 +10,7 @@ import { useBodyHeight } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { Type } from '@/components/ui/type';
 import { useGoTo } from '@/components/ui/use-go-to';
+import { useViewport } from '@/components/ui/use-viewport';
 import { ink, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import type { DrawnApproach } from '@/lib/drawing/approach-sketch';
@@ -27,6 +28,7 @@ const WORDS_HEIGHT = { full: 166, bare: 48 };
 /** Under this much room, as with the keyboard up, only the club and the arc stay. */
 const BARE_UNDER = 360;
 const LONGEST_HERO = 8;
+const BESIDE_WIDTH = 84;
 
 interface ApproachAnswerProps {
   outcome: Outcome<DrawnApproach>;
@@ -36,6 +38,7 @@ interface ApproachAnswerProps {
 export function ApproachAnswer({ outcome, onMovePin }: ApproachAnswerProps): ReactElement {
   const units = useUnits();
   const goTo = useGoTo();
+  const { fontScale } = useViewport();
   const bodyHeight = useBodyHeight();
   const isBare = bodyHeight < BARE_UNDER;
   const wordsHeight = isBare ? WORDS_HEIGHT.bare : WORDS_HEIGHT.full;
@@ -62,13 +65,15 @@ export function ApproachAnswer({ outcome, onMovePin }: ApproachAnswerProps): Rea
             <Type
               variant="small"
               color={plan.outOfRange ? ink.error : undefined}
-              style={styles.aside}
+              style={[styles.beside, styles.aside]}
             >
               {aside.replace(' · ', '\n')}
             </Type>
           )}
           {isChip && (
-            <Button look="link" label="Try the chip calculator" onPress={() => goTo('Chip')} />
+            <View style={[styles.beside, { flexBasis: BESIDE_WIDTH * fontScale }]}>
+              <Button look="link" label="Try the chip calculator" onPress={() => goTo('Chip')} />
+            </View>
           )}
           {plan.clubName === null && <AddClubsLink />}
         </Row>
@@ -88,5 +93,7 @@ const styles = StyleSheet.create({
   answer: { gap: space.xs },
   headline: { minHeight: 54 },
   club: { flexShrink: 1 },
-  aside: { flexGrow: 1, flexShrink: 1, flexBasis: 84, textAlign: 'right' },
+  // It wraps in its place, so that the picture and the inputs stay under the thumb.
+  beside: { flexGrow: 1, flexShrink: 1, flexBasis: BESIDE_WIDTH, alignItems: 'flex-end' },
+  aside: { textAlign: 'right' },
 });
