@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 const TESTS = ['**/*.test.*', 'e2e/**', 'test-support/**'];
 const NEVER_IN_THE_APP = ['@/server/*', '@/scripts/*', '@/bench/*', '@/e2e/*', '**/stand-in'];
@@ -13,7 +13,24 @@ const PHONE_LIBRARIES = [
 ];
 const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'localStorage', 'location'];
 
-/** Imports run only downward: app, components, lib, and within lib down to golf. */
+/** The folders of lib/, from the top floor down. Each imports only from the floors below it. */
+const LIB_FLOORS = [
+  'shot',
+  'forms',
+  'drawing',
+  'words',
+  'backup',
+  'crash',
+  'data',
+  'sensors',
+  'caddy',
+  'format',
+  'golf',
+];
+/** These run anywhere, with no React Native. */
+const PURE_FLOORS = ['forms', 'drawing', 'words', 'format', 'golf'];
+const ABOVE_LIB = ['@/app/*', '@/components/*'];
+
 function floor(files, above) {
   const group = [...NEVER_IN_THE_APP, '../*', ...above];
   return {
@@ -23,12 +40,30 @@ function floor(files, above) {
   };
 }
 
-const ABOVE_LIB = ['@/app/*', '@/components/*'];
+function libFloor(name, index) {
+  const above = LIB_FLOORS.slice(0, index).map((higher) => `@/lib/${higher}/*`);
+  const libraries = PURE_FLOORS.includes(name) ? PHONE_LIBRARIES : [];
+  return floor([`lib/${name}/**`], [...ABOVE_LIB, ...above, ...libraries]);
+}
 
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', 'test-results']),
   expo,
-  { rules: { 'no-nested-ternary': 'warn', eqeqeq: 'error' } },
+  {
+    settings: { 'import/internal-regex': '^@/' },
+    rules: {
+      'no-nested-ternary': 'warn',
+      eqeqeq: 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'sibling'],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc' },
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
@@ -51,10 +86,8 @@ module.exports = defineConfig([
   },
   floor(['app/**'], []),
   floor(['components/**'], ['@/app/*']),
-  floor(['lib/**', 'constants/**'], ABOVE_LIB),
-  floor(['lib/{words,drawing}/**'], [...ABOVE_LIB, '@/lib/forms/*', ...PHONE_LIBRARIES]),
-  floor(['lib/caddy/**'], [...ABOVE_LIB, '@/lib/data/*', '@/lib/forms/*', '@/lib/words/*']),
-  floor(['lib/golf/**'], ['@/*', '@/**', ...PHONE_LIBRARIES]),
+  floor(['lib/**', 'constants/**'], [...ABOVE_LIB, '@/lib/*']),
+  ...LIB_FLOORS.map(libFloor),
   {
     files: ['server/**'],
     ignores: TESTS,

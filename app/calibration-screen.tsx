@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { ClubsSection } from '@/components/calibration/clubs-section';
 import { PutterSection } from '@/components/calibration/putter-section';
 import { StoredStepper } from '@/components/settings/stored-stepper';
-import { Page } from '@/components/ui/page';
-import { Section } from '@/components/ui/section';
-import { Type } from '@/components/ui/type';
+import { Page } from '@/components/ui/layout/page';
+import { Section } from '@/components/ui/layout/section';
+import { AppText } from '@/components/ui/text/app-text';
 import type { Routes } from '@/constants/routes';
 import { useOpenShots } from '@/lib/data/open-shots';
 import { changeSettings, useProfile } from '@/lib/data/profile';
@@ -23,7 +23,7 @@ export function CalibrationScreen({
     <Page key={era} title="Calibration" hasBack>
       {clubsFirst && <ClubsSection />}
       <Section title="Pacing">
-        <Type variant="small">Walk ten ordinary steps, measure them and divide by ten.</Type>
+        <AppText variant="small">Walk ten ordinary steps, measure them and divide by ten.</AppText>
         <StoredStepper
           label="Step length"
           range={RANGES.stepLengthFt}

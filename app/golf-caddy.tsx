@@ -1,6 +1,6 @@
+import Feather from '@expo/vector-icons/Feather';
 import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
 import { Fraunces_700Bold } from '@expo-google-fonts/fraunces/700Bold';
-import Feather from '@expo/vector-icons/Feather';
 import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -9,8 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { Toast } from '@/components/ui/toast';
-import { COLUMN_WIDTH, ink, serif } from '@/constants/theme';
+import { Toast } from '@/components/ui/feedback/toast';
+import { COLUMN_WIDTH, colors, serif } from '@/constants/theme';
 import { openData } from '@/lib/data/lifecycle';
 
 import { Navigator } from './navigator';
@@ -49,12 +49,12 @@ export function GolfCaddy(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, backgroundColor: ink.recess },
+  window: { flex: 1, backgroundColor: colors.recess },
   column: {
     flex: 1,
     alignSelf: 'center',
     width: '100%',
     maxWidth: COLUMN_WIDTH,
-    backgroundColor: ink.page,
+    backgroundColor: colors.page,
   },
 });

@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { HistoryList } from '@/components/history/history-list';
 import { UnreadableNotice } from '@/components/records/unreadable-notice';
-import { ChoiceStrip } from '@/components/ui/choice-strip';
-import { Page } from '@/components/ui/page';
-import { ink, space } from '@/constants/theme';
+import { ChoiceStrip } from '@/components/ui/buttons/choice-strip';
+import { Page } from '@/components/ui/layout/page';
+import { colors, space } from '@/constants/theme';
 import { loadHistory, useHistory } from '@/lib/data/history';
 import { TOOLS, type Tool } from '@/lib/data/records';
 import { TOOL_NAMES } from '@/lib/words/record-words';
@@ -45,7 +45,7 @@ function HistoryPage(): ReactElement {
       {records ? (
         <HistoryList records={records} tool={tool} />
       ) : (
-        <ActivityIndicator aria-label="Loading History" color={ink.pine} />
+        <ActivityIndicator aria-label="Loading History" color={colors.pine} />
       )}
     </Page>
   );

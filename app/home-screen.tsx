@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ToolTile } from '@/components/home/tool-tile';
 import { UnreadableNotice } from '@/components/records/unreadable-notice';
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Page } from '@/components/ui/page';
-import { Tappable } from '@/components/ui/tappable';
-import { Type } from '@/components/ui/type';
-import { useGoTo } from '@/components/ui/use-go-to';
-import { CORNER, ink, space } from '@/constants/theme';
+import { Button } from '@/components/ui/buttons/button';
+import { Tappable } from '@/components/ui/buttons/tappable';
+import { useNavigate } from '@/components/ui/hooks/use-navigate';
+import { Page } from '@/components/ui/layout/page';
+import { AppText } from '@/components/ui/text/app-text';
+import { Icon } from '@/components/ui/text/icon';
+import { CORNER, colors, space } from '@/constants/theme';
 import { useProfile } from '@/lib/data/profile';
 import { TOOLS } from '@/lib/data/records';
 
@@ -18,30 +18,35 @@ const SET_UP = 'Set your step length and putter calibration';
 export function HomeScreen(): ReactElement {
   const isCalibrated = useProfile((profile) => profile.putter !== null);
   const unreadable = useProfile((profile) => profile.unreadable);
-  const goTo = useGoTo();
+  const navigate = useNavigate();
 
   return (
     <Page
       title="Golf Caddy"
       actions={
         <>
-          <Button look="secondary" icon="clock" label="History" onPress={() => goTo('History')} />
+          <Button
+            look="secondary"
+            icon="clock"
+            label="History"
+            onPress={() => navigate('History')}
+          />
           <Button
             look="secondary"
             icon="settings"
             label="Settings"
-            onPress={() => goTo('Settings')}
+            onPress={() => navigate('Settings')}
           />
         </>
       }
     >
       <UnreadableNotice count={unreadable} />
       {!isCalibrated && (
-        <Tappable label={SET_UP} style={styles.prompt} onPress={() => goTo('Settings')}>
-          <Type variant="control" color={ink.pine} style={styles.promptText}>
+        <Tappable label={SET_UP} style={styles.prompt} onPress={() => navigate('Settings')}>
+          <AppText variant="control" color={colors.pine} style={styles.promptText}>
             {SET_UP}
-          </Type>
-          <Icon name="chevron-right" color={ink.pine} />
+          </AppText>
+          <Icon name="chevron-right" color={colors.pine} />
         </Tappable>
       )}
       <View style={styles.tiles}>
@@ -60,7 +65,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: 12,
     borderRadius: CORNER,
-    backgroundColor: ink.wash,
+    backgroundColor: colors.wash,
   },
   promptText: { flex: 1 },
   tiles: {

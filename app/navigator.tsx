@@ -9,10 +9,10 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 
-import { Icon, type IconName } from '@/components/ui/icon';
-import { TOOL_ICONS } from '@/components/ui/tool-icons';
+import { Icon, type IconName } from '@/components/ui/text/icon';
+import { TOOL_ICONS } from '@/components/ui/text/tool-icons';
 import type { Routes } from '@/constants/routes';
-import { ink, serif } from '@/constants/theme';
+import { colors, serif } from '@/constants/theme';
 import type { Tool } from '@/lib/data/records';
 import { TOOL_NAMES } from '@/lib/words/record-words';
 
@@ -28,7 +28,12 @@ import { SettingsScreen } from './settings-screen';
 const TAB_BAR_HEIGHT = 56;
 const THEME = {
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: ink.page, card: ink.card, border: ink.hairline },
+  colors: {
+    ...DefaultTheme.colors,
+    background: colors.page,
+    card: colors.card,
+    border: colors.hairline,
+  },
 };
 const OFF_THE_BAR: BottomTabNavigationOptions = {
   tabBarButton: () => null,
@@ -54,8 +59,8 @@ export function Navigator(): ReactElement {
         )}
         screenOptions={{
           headerShown: false,
-          tabBarActiveTintColor: ink.pine,
-          tabBarInactiveTintColor: ink.caption,
+          tabBarActiveTintColor: colors.pine,
+          tabBarInactiveTintColor: colors.caption,
           tabBarLabelPosition: 'below-icon',
           tabBarAllowFontScaling: false,
           tabBarLabelStyle: styles.label,

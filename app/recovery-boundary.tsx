@@ -1,9 +1,9 @@
 import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
-import { Type } from '@/components/ui/type';
+import { Button } from '@/components/ui/buttons/button';
+import { Row } from '@/components/ui/layout/row';
+import { AppText } from '@/components/ui/text/app-text';
 import { space } from '@/constants/theme';
 import { reportCrash } from '@/lib/crash/reports';
 import { closeAllShots } from '@/lib/data/open-shots';
@@ -33,12 +33,12 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, Boundar
     if (!this.state.hasFailed) return this.props.children;
     return (
       <View role="main" style={styles.page}>
-        <Type variant="title" role="heading" aria-level={1}>
+        <AppText variant="title" role="heading" aria-level={1}>
           Something went wrong
-        </Type>
-        <Type>
+        </AppText>
+        <AppText>
           Everything you saved is safe. A shot that you had not saved will need entering again.
-        </Type>
+        </AppText>
         <Row>
           <Button label="Back to Home" onPress={this.restart} />
         </Row>

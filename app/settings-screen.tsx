@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { PrivacySettings } from '@/components/settings/privacy-settings';
 import { StoredStepper } from '@/components/settings/stored-stepper';
-import { Labeled } from '@/components/ui/labeled';
-import { MenuLine } from '@/components/ui/menu-line';
-import { Page } from '@/components/ui/page';
-import { Section } from '@/components/ui/section';
-import { Segmented } from '@/components/ui/segmented';
-import { Type } from '@/components/ui/type';
-import { useGoTo } from '@/components/ui/use-go-to';
-import { useWrite } from '@/components/ui/use-write';
+import { ListItem } from '@/components/ui/buttons/list-item';
+import { Segmented } from '@/components/ui/buttons/segmented';
+import { Labeled } from '@/components/ui/fields/labeled';
+import { useNavigate } from '@/components/ui/hooks/use-navigate';
+import { useWrite } from '@/components/ui/hooks/use-write';
+import { Page } from '@/components/ui/layout/page';
+import { Section } from '@/components/ui/layout/section';
+import { AppText } from '@/components/ui/text/app-text';
 import { setTodayStimp, useOpenShots } from '@/lib/data/open-shots';
 import { changeSettings, useProfile, type SettingsChange } from '@/lib/data/profile';
 import { RANGES } from '@/lib/golf/ranges';
@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
   const settings = useProfile((profile) => profile.settings);
   const era = useOpenShots((shots) => shots.era);
   const { attempt, problem } = useWrite();
-  const goTo = useGoTo();
+  const navigate = useNavigate();
   const change = (patch: SettingsChange): void => void attempt(() => changeSettings(patch));
 
   async function storeStimp(defaultStimp: number): Promise<void> {
@@ -38,10 +38,10 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Page title="Settings" hasBack problem={problem}>
-      <MenuLine
+      <ListItem
         title="Calibration"
         detail="Step length, putter and club distances"
-        onPress={() => goTo('Calibration')}
+        onPress={() => navigate('Calibration')}
       />
       <Labeled label="Handedness">
         <Segmented
@@ -68,10 +68,10 @@ export function SettingsScreen(): ReactElement {
       />
       <PrivacySettings onChange={change} />
       <Section title="Rules of Golf">
-        <Type>
+        <AppText>
           Rule 4.3 bars a device’s advice on line and club during a round played under the Rules.
           This app is for practice and casual play.
-        </Type>
+        </AppText>
       </Section>
     </Page>
   );

@@ -1,4 +1,4 @@
-import { ink } from './theme';
+import { colors } from './theme';
 
 function luminance(hex) {
   const [r, g, b] = [1, 3, 5]
@@ -16,7 +16,7 @@ test.each([
   ['second', 'hairline', 4.5],
   ['outline', 'page', 3],
 ])('%s on %s has a contrast of %d or more', (dark, light, ratio) => {
-  expect((luminance(ink[light]) + 0.05) / (luminance(ink[dark]) + 0.05)).toBeGreaterThanOrEqual(
-    ratio,
-  );
+  expect(
+    (luminance(colors[light]) + 0.05) / (luminance(colors[dark]) + 0.05),
+  ).toBeGreaterThanOrEqual(ratio);
 });

@@ -1,4 +1,4 @@
-export const ink = {
+export const colors = {
   page: '#FAF9F5',
   card: '#FFFFFF',
   recess: '#F1EFE9',

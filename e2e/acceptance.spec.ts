@@ -107,7 +107,7 @@ test('11. AI answer', async ({ golfer, page }) => {
 
   await golfer.relaunch();
   await golfer.open('History');
-  await golfer.rows.click();
+  await golfer.rows.tap();
   for (const text of Object.values(STAND_IN_ANSWER)) await expect(golfer.view).toContainText(text!);
   await expect(golfer.view.getByRole('heading')).toContainText([
     'Setup',
@@ -121,7 +121,7 @@ test('12. edit and delete', async ({ golfer }) => {
   await golfer.open('Chip');
   await golfer.save('First thought');
   await golfer.open('History');
-  await golfer.rows.click();
+  await golfer.rows.tap();
   await golfer.save('Second thought');
 
   await golfer.relaunch();

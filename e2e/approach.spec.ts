@@ -111,7 +111,7 @@ test('a saved plan reopens as saved after its club is deleted, until the shot is
   await golfer.finishSheet('Delete');
 
   await golfer.open('History');
-  await golfer.rows.click();
+  await golfer.rows.tap();
   await golfer.save('Only the note');
   await expect(golfer.answer).toContainText('9i 94%');
   await golfer.tap('Increase To pin');

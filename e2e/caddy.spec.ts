@@ -75,7 +75,7 @@ test('replacing a reopened consult’s shot drops its answer, after a question',
   await golfer.askFirstTime();
   await expect(golfer.view).toContainText('Answered by');
   await golfer.open('History');
-  await golfer.rows.click();
+  await golfer.rows.tap();
   await golfer.tap('Edit shot');
   await golfer.choose('Lie', 'Tee');
   await golfer.tap('Save');

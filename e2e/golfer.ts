@@ -52,11 +52,11 @@ export class Golfer {
   }
 
   async tap(name: string | RegExp): Promise<void> {
-    await this.button(name).click();
+    await this.button(name).tap();
   }
 
   async choose(group: string, name: string | RegExp): Promise<void> {
-    await this.option(group, name).click();
+    await this.option(group, name).tap();
   }
 
   /** Types into each field in turn, and leaves it. */
@@ -75,7 +75,7 @@ export class Golfer {
       await this.open('Home');
       await this.tap(screen);
     } else {
-      await this.page.getByRole('tab', { name: screen }).click();
+      await this.page.getByRole('tab', { name: screen }).tap();
     }
   }
 

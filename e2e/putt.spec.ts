@@ -124,7 +124,7 @@ test('a double breaker is read by slope, overridden, and reopens as saved', asyn
   await golfer.open('Putt');
   await expect(golfer.field('Side slope')).toBeVisible();
   await golfer.open('History');
-  await golfer.rows.click();
+  await golfer.rows.tap();
   await expect(golfer.answer).toContainText('11 in right');
   await golfer.tap('Adjust');
   await expect(golfer.option('Segment 2 side slope', '2%')).toBeChecked();

@@ -27,7 +27,7 @@ for (const { tool, table, field } of CALCULATORS) {
       const reopen = async () => {
         await golfer.relaunch();
         await golfer.open('History');
-        await golfer.rows.click();
+        await golfer.rows.tap();
         if (tool === 'Putt') await golfer.tap('Adjust');
       };
 
@@ -77,7 +77,7 @@ test('a reopened putt ignores a new step length and calibration', async ({ golfe
   await golfer.calibratePutter(12, 10);
 
   await golfer.open('History');
-  await golfer.rows.click();
+  await golfer.rows.tap();
   await expect(golfer.figure('Measured')).toContainText('15 ft');
   await expect(golfer.figure('Stroke')).toContainText('7 in');
 });

@@ -127,12 +127,12 @@ const keeping: typeof tour = async (golfer, look) => {
   await golfer
     .button(/^Delete/)
     .first()
-    .click();
+    .tap();
   await look('delete-sheet');
   await golfer.finishSheet('Cancel');
 
   await golfer.choose('Filter by tool', 'AI Caddy');
-  await golfer.rows.first().click();
+  await golfer.rows.first().tap();
   await golfer.tap('Edit shot');
   await golfer.choose('Lie', 'Fairway');
   await golfer.tap('Save');
@@ -143,7 +143,7 @@ const keeping: typeof tour = async (golfer, look) => {
   await look('settings');
   await golfer.open('History');
   await golfer.choose('Filter by tool', 'Putt');
-  await golfer.rows.first().click();
+  await golfer.rows.first().tap();
   await look('putt-reopened-metric');
   await golfer.tap('Adjust');
   await look('putt-metric');

@@ -1,6 +1,6 @@
 import { chromium } from '@playwright/test';
 
-import { ink } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 
 import { findBrowser } from './browser';
 
@@ -8,14 +8,14 @@ const SIZE = 1024;
 
 /** A putt breaking into the cup, under its flag. */
 const MARK = `
-  <ellipse cx="58" cy="53" rx="11" ry="4.2" fill="${ink.fringe}"/>
-  <path d="M58 53V17" stroke="${ink.page}" stroke-width="2.6" stroke-linecap="round"/>
-  <path d="M58 16l20 7.5-20 7.5z" fill="${ink.page}" stroke="${ink.page}" stroke-width="2" stroke-linejoin="round"/>
-  <path d="M33 68Q27 57 44 54" fill="none" stroke="${ink.fringe}" stroke-width="2.6" stroke-linecap="round" stroke-dasharray="0.1 5.2"/>
-  <circle cx="39" cy="77" r="7" fill="${ink.page}"/>`;
+  <ellipse cx="58" cy="53" rx="11" ry="4.2" fill="${colors.fringe}"/>
+  <path d="M58 53V17" stroke="${colors.page}" stroke-width="2.6" stroke-linecap="round"/>
+  <path d="M58 16l20 7.5-20 7.5z" fill="${colors.page}" stroke="${colors.page}" stroke-width="2" stroke-linejoin="round"/>
+  <path d="M33 68Q27 57 44 54" fill="none" stroke="${colors.fringe}" stroke-width="2.6" stroke-linecap="round" stroke-dasharray="0.1 5.2"/>
+  <circle cx="39" cy="77" r="7" fill="${colors.page}"/>`;
 
 const PICTURES = {
-  'assets/icon.png': { viewBox: '0 0 100 100', background: ink.pine },
+  'assets/icon.png': { viewBox: '0 0 100 100', background: colors.pine },
   // Android's adaptive icon and the splash screen crop to a circle, so the mark sits well inside.
   'assets/mark.png': { viewBox: '-27 -31 160 160', background: 'none' },
 };

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Browser } from '@playwright/test';
 
-import { ink } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { Golfer } from '@/e2e/golfer';
 import { enlargeType } from '@/e2e/large-type';
 import { tour } from '@/e2e/tour';
@@ -56,7 +56,7 @@ async function layOut(browser: Browser): Promise<void> {
   });
   const page = await browser.newPage();
   await page.setContent(
-    `<main style="display:inline-flex;gap:20px;padding:20px;background:${ink.fringe}">${images.join('')}</main>`,
+    `<main style="display:inline-flex;gap:20px;padding:20px;background:${colors.fringe}">${images.join('')}</main>`,
   );
   await page.locator('main').screenshot({ path: 'docs/screens.png' });
 }

@@ -3,12 +3,12 @@ import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 
 import { CADDY_PATH } from '@/lib/caddy/contract';
+import { askRulebook } from '@/lib/caddy/rulebook';
 
 import { CaddyError } from './caddy-error';
 import { createLimits } from './limits';
 import { askModel } from './model';
 import { readQuestion } from './read-question';
-import { askRulebook } from './rulebook';
 import type { ServerSettings } from './settings';
 
 const MAX_BODY_BYTES = 8 * 1024;

@@ -1,8 +1,7 @@
 import type { Question } from '@/lib/caddy/contract';
+import { askRulebook } from '@/lib/caddy/rulebook';
 import { estimateShot } from '@/lib/golf/conditions';
 import { adjustmentWords, choiceWords, shotSummary } from '@/lib/words/caddy-words';
-
-import { askRulebook } from './rulebook';
 
 const INSTRUCTIONS = `You are a golf caddy talking to an amateur who has ten seconds to listen.
 Reply with one JSON object and nothing else. It has four strings: "setup", "swing", "club" and "mistake" (the one mistake to avoid). Each is one to three short, plain sentences, with no Markdown.

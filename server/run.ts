@@ -1,8 +1,9 @@
 import type { Hono } from 'hono';
 
+import { RULEBOOK_NAME } from '@/lib/caddy/rulebook';
+
 import { createApp } from './app';
 import { listen } from './listen';
-import { RULEBOOK_NAME } from './rulebook';
 import { parseEnvironment } from './settings';
 
 interface RunOptions {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { LIES, PIN_POSITIONS, TERRAINS, WIND_DIRECTIONS } from '@/lib/golf/conditions';
 import { findApproachFault } from '@/lib/golf/approach';
+import { LIES, PIN_POSITIONS, TERRAINS, WIND_DIRECTIONS } from '@/lib/golf/conditions';
 import { SIDES } from '@/lib/golf/putt';
 import { RANGES, type Range } from '@/lib/golf/ranges';
 import { evenShare } from '@/lib/golf/segments';

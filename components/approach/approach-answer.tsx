@@ -2,22 +2,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AddClubsLink } from '@/components/calibration/add-clubs-link';
-import { Button } from '@/components/ui/button';
-import { Figure } from '@/components/ui/figure';
-import { LiveAnswer } from '@/components/ui/live-answer';
-import { NoAnswer } from '@/components/ui/no-answer';
-import { useBodyHeight } from '@/components/ui/page';
-import { Row } from '@/components/ui/row';
-import { Type } from '@/components/ui/type';
-import { useGoTo } from '@/components/ui/use-go-to';
-import { useViewport } from '@/components/ui/use-viewport';
-import { ink, space } from '@/constants/theme';
+import { Button } from '@/components/ui/buttons/button';
+import { LiveAnswer } from '@/components/ui/feedback/live-answer';
+import { NoAnswer } from '@/components/ui/feedback/no-answer';
+import { useNavigate } from '@/components/ui/hooks/use-navigate';
+import { useBodyHeight } from '@/components/ui/layout/page';
+import { Row } from '@/components/ui/layout/row';
+import { useViewport } from '@/components/ui/layout/use-viewport';
+import { AppText } from '@/components/ui/text/app-text';
+import { Figure } from '@/components/ui/text/figure';
+import { colors, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import type { DrawnApproach } from '@/lib/drawing/approach-sketch';
+import { amountParts, dotted } from '@/lib/format/amounts';
 import type { Outcome } from '@/lib/forms/entry';
 import { CHIP_UNDER_POWER_PCT, type GreenDistances } from '@/lib/golf/approach';
 import { clamp } from '@/lib/golf/rounding';
-import { amountParts, dotted } from '@/lib/words/amounts';
 import { approachAside, approachHeadline } from '@/lib/words/approach-words';
 
 import { LiveArc } from './live-arc';
@@ -37,7 +37,7 @@ interface ApproachAnswerProps {
 
 export function ApproachAnswer({ outcome, onMovePin }: ApproachAnswerProps): ReactElement {
   const units = useUnits();
-  const goTo = useGoTo();
+  const navigate = useNavigate();
   const { fontScale } = useViewport();
   const bodyHeight = useBodyHeight();
   const isBare = bodyHeight < BARE_UNDER;
@@ -55,24 +55,28 @@ export function ApproachAnswer({ outcome, onMovePin }: ApproachAnswerProps): Rea
     <View style={[styles.answer, { minHeight: arcHeight + wordsHeight }]}>
       <LiveAnswer spoken={dotted(headline, aside)}>
         <Row style={!isBare && styles.headline}>
-          <Type
+          <AppText
             variant={isBare || headline.length > LONGEST_HERO ? 'answer' : 'hero'}
             style={styles.club}
           >
             {headline}
-          </Type>
+          </AppText>
           {aside && !isChip && (
-            <Type
+            <AppText
               variant="small"
-              color={plan.outOfRange ? ink.error : undefined}
+              color={plan.outOfRange ? colors.error : undefined}
               style={[styles.beside, styles.aside]}
             >
               {aside.replace(' · ', '\n')}
-            </Type>
+            </AppText>
           )}
           {isChip && (
             <View style={[styles.beside, { flexBasis: BESIDE_WIDTH * fontScale }]}>
-              <Button look="link" label="Try the chip calculator" onPress={() => goTo('Chip')} />
+              <Button
+                look="link"
+                label="Try the chip calculator"
+                onPress={() => navigate('Chip')}
+              />
             </View>
           )}
           {plan.clubName === null && <AddClubsLink />}

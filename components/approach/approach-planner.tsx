@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
 
+import { StimpButton } from '@/components/green-speed/stimp-button';
+import { useStimp } from '@/components/green-speed/use-stimp';
 import { EditingBar } from '@/components/records/editing-bar';
 import { SaveButton } from '@/components/records/save-button';
-import { StimpButton } from '@/components/records/stimp-button';
 import { useNextShot } from '@/components/records/use-next-shot';
 import { useSaving } from '@/components/records/use-saving';
-import { useStimp } from '@/components/records/use-stimp';
-import { Button } from '@/components/ui/button';
-import { Page } from '@/components/ui/page';
-import { Pair } from '@/components/ui/pair';
-import { Stepper } from '@/components/ui/stepper';
-import { useGoTo } from '@/components/ui/use-go-to';
-import { useSteady } from '@/components/ui/use-steady';
+import { Button } from '@/components/ui/buttons/button';
+import { Stepper } from '@/components/ui/fields/stepper';
+import { useNavigate } from '@/components/ui/hooks/use-navigate';
+import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
+import { Page } from '@/components/ui/layout/page';
+import { Pair } from '@/components/ui/layout/pair';
 import { handToCaddy } from '@/lib/data/open-shots';
 import { useProfile } from '@/lib/data/profile';
 import type { ApproachPlan } from '@/lib/data/records';
+import { ELEVATION_DIRECTIONS, SLOPE_DIRECTIONS } from '@/lib/format/amounts';
 import {
   APPROACH_LABELS,
   approachValuesOf,
   evaluateApproach,
   newApproachValues,
 } from '@/lib/forms/approach-form';
-import { useLiveForm } from '@/lib/forms/use-live-form';
 import { RANGES } from '@/lib/golf/ranges';
-import { ELEVATION_DIRECTIONS, SLOPE_DIRECTIONS } from '@/lib/words/amounts';
+import { useLiveForm } from '@/lib/shot/use-live-form';
 
 import { ApproachAnswer } from './approach-answer';
 
@@ -40,12 +40,12 @@ export function ApproachPlanner({ reopened }: { reopened: ApproachPlan | null })
     change(newApproachValues(settings.units));
     saving.startOver();
   });
-  const goTo = useGoTo();
+  const navigate = useNavigate();
 
-  const askTheCaddy = useSteady(() => {
+  const askTheCaddy = useStableCallback(() => {
     if (!outcome.value) return;
     handToCaddy({ distanceYd: outcome.value.pinYd, elevationYd: outcome.value.elevationYd });
-    goTo('Caddy');
+    navigate('Caddy');
   });
 
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
 
-import { GlidingPath } from '@/components/ui/gliding-path';
-import { useGlide } from '@/components/ui/use-glide';
-import { ink } from '@/constants/theme';
+import { GlidingPath } from '@/components/ui/pictures/gliding-path';
+import { useGlide } from '@/components/ui/pictures/use-glide';
+import { colors } from '@/constants/theme';
 import { FLAG_HEIGHT, type ApproachSketch } from '@/lib/drawing/approach-sketch';
 import { discPath, pathThrough, type Size } from '@/lib/drawing/geometry';
 
@@ -58,17 +58,17 @@ interface ArcPictureProps extends Size {
 /** The shot from the side, over its carry and roll bars. */
 export function ArcPicture({ sketch, isHeld, width, height }: ArcPictureProps): ReactElement {
   const glide = useGlide(sketch, isHeld);
-  const pen = { glide, stroke: ink.pine, strokeWidth: 2 };
+  const pen = { glide, stroke: colors.pine, strokeWidth: 2 };
 
   return (
     <Svg width={width} height={height}>
-      <GlidingPath glide={glide} draw={drawGround} fill={ink.hairline} />
-      <GlidingPath glide={glide} draw={drawGreen} fill={ink.fringe} />
+      <GlidingPath glide={glide} draw={drawGround} fill={colors.hairline} />
+      <GlidingPath glide={glide} draw={drawGreen} fill={colors.fringe} />
       <GlidingPath {...pen} testID="arc" draw={drawFlight} strokeWidth={2.5} />
-      <GlidingPath {...pen} testID="flag" draw={drawRollAndFlag} fill={ink.pine} />
-      <GlidingPath {...pen} draw={drawSpots} fill={ink.card} />
-      <GlidingPath {...pen} draw={drawRollBar} fill={ink.turf} strokeWidth={1} />
-      <GlidingPath {...pen} draw={drawCarryBar} fill={ink.pine} strokeWidth={1} />
+      <GlidingPath {...pen} testID="flag" draw={drawRollAndFlag} fill={colors.pine} />
+      <GlidingPath {...pen} draw={drawSpots} fill={colors.card} />
+      <GlidingPath {...pen} draw={drawRollBar} fill={colors.turf} strokeWidth={1} />
+      <GlidingPath {...pen} draw={drawCarryBar} fill={colors.pine} strokeWidth={1} />
     </Svg>
   );
 }

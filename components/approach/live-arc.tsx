@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { LabelAt } from '@/components/ui/label-at';
-import { Row } from '@/components/ui/row';
-import { Type } from '@/components/ui/type';
-import { useViewport } from '@/components/ui/use-viewport';
-import { ink, space } from '@/constants/theme';
+import { Row } from '@/components/ui/layout/row';
+import { useViewport } from '@/components/ui/layout/use-viewport';
+import { LabelAt } from '@/components/ui/pictures/label-at';
+import { AppText } from '@/components/ui/text/app-text';
+import { colors, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import { sketchApproach, type DrawnApproach } from '@/lib/drawing/approach-sketch';
+import { amount, dotted, elevationWords } from '@/lib/format/amounts';
 import type { GreenDistances } from '@/lib/golf/approach';
-import { amount, dotted, elevationWords } from '@/lib/words/amounts';
 import { describeArc } from '@/lib/words/approach-words';
 
 import { ArcPicture } from './arc-picture';
@@ -38,21 +38,21 @@ export function LiveArc({ plan, height, isBare, onMovePin }: LiveArcProps): Reac
     <View accessible role="img" aria-label={describeArc(plan, units)}>
       {!isBare && (
         <LabelAt share={(sketch.apex[0] ?? 0) / width}>
-          <Type variant="caption">Apex {yards(plan.apexYd)}</Type>
+          <AppText variant="caption">Apex {yards(plan.apexYd)}</AppText>
         </LabelAt>
       )}
       <ArcPicture sketch={sketch} width={width} height={height} isHeld={isHeld} />
       {!isBare && (
         <>
           <Row style={styles.bars}>
-            <Type variant="caption" color={ink.pine}>
+            <AppText variant="caption" color={colors.pine}>
               Carry {yards(plan.carryYd)}
-            </Type>
-            <Type variant="caption">Roll {yards(plan.rollYd)}</Type>
+            </AppText>
+            <AppText variant="caption">Roll {yards(plan.rollYd)}</AppText>
           </Row>
           <Row>
-            <Type variant="fine">{dotted(`Green from ${yards(plan.frontYd)}`, rise)}</Type>
-            <Type variant="fine">Drag the flag</Type>
+            <AppText variant="fine">{dotted(`Green from ${yards(plan.frontYd)}`, rise)}</AppText>
+            <AppText variant="fine">Drag the flag</AppText>
           </Row>
         </>
       )}

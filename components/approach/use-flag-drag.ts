@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 
-import { useSteady } from '@/components/ui/use-steady';
+import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
 import { useUnits } from '@/lib/data/profile';
 import { pixelsPerYard, spanFor, type DrawnApproach } from '@/lib/drawing/approach-sketch';
 import { dragPin } from '@/lib/forms/approach-form';
@@ -32,11 +32,11 @@ export function useFlagDrag(
   const grab = useRef({ plan, x: 0, pinYd: plan.pinYd });
   const spanYd = heldSpan ?? spanFor(plan);
 
-  const onBegin = useSteady(({ absoluteX }: Finger) => {
+  const onBegin = useStableCallback(({ absoluteX }: Finger) => {
     grab.current = { plan, x: absoluteX, pinYd: plan.pinYd };
   });
-  const onActivate = useSteady(() => setHeldSpan(spanYd));
-  const onUpdate = useSteady(({ absoluteX }: Finger) => {
+  const onActivate = useStableCallback(() => setHeldSpan(spanYd));
+  const onUpdate = useStableCallback(({ absoluteX }: Finger) => {
     const { plan: from, x, pinYd } = grab.current;
     const byYd = (absoluteX - x) / pixelsPerYard(width, spanYd);
     const moved = dragPin(from, Math.min(byYd, spanYd - from.pinYd), units);
@@ -44,7 +44,7 @@ export function useFlagDrag(
     grab.current.pinYd = moved.pinYd;
     onMovePin(moved);
   });
-  const onFinalize = useSteady(() => setHeldSpan(null));
+  const onFinalize = useStableCallback(() => setHeldSpan(null));
 
   const gesture = usePanGesture({
     runOnJS: true,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Type } from '@/components/ui/type';
-import { CORNER, ink, space } from '@/constants/theme';
+import { AppText } from '@/components/ui/text/app-text';
+import { CORNER, colors, space } from '@/constants/theme';
 import { SECTIONS } from '@/lib/caddy/contract';
 import { useUnits } from '@/lib/data/profile';
 import type { AiConsult } from '@/lib/data/records';
@@ -23,21 +23,21 @@ export function AdviceSections({ consult }: { consult: AiConsult }): ReactElemen
             testID={`advice-${name}`}
             style={[styles.section, isMistake && styles.mistake]}
           >
-            <Type variant="caption" role="heading" aria-level={2} color={ink.pine}>
+            <AppText variant="caption" role="heading" aria-level={2} color={colors.pine}>
               {SECTION_TITLES[name]}
-            </Type>
-            <Type variant={isMistake ? 'heading' : 'body'} selectable>
+            </AppText>
+            <AppText variant={isMistake ? 'heading' : 'body'} selectable>
               {inGolfersUnits(text, units)}
-            </Type>
+            </AppText>
           </View>
         );
       })}
-      {consult.model && <Type variant="small">Answered by {consult.model}</Type>}
+      {consult.model && <AppText variant="small">Answered by {consult.model}</AppText>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.xs, paddingTop: 12, borderTopWidth: 1, borderColor: ink.hairline },
-  mistake: { padding: 12, borderTopWidth: 0, borderRadius: CORNER, backgroundColor: ink.wash },
+  section: { gap: space.xs, paddingTop: 12, borderTopWidth: 1, borderColor: colors.hairline },
+  mistake: { padding: 12, borderTopWidth: 0, borderRadius: CORNER, backgroundColor: colors.wash },
 });

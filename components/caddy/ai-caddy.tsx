@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { EditingBar } from '@/components/records/editing-bar';
 import { useNextShot } from '@/components/records/use-next-shot';
-import { Button } from '@/components/ui/button';
-import { Covered } from '@/components/ui/covered';
-import { NoAnswer } from '@/components/ui/no-answer';
-import { Page } from '@/components/ui/page';
+import { Button } from '@/components/ui/buttons/button';
+import { NoAnswer } from '@/components/ui/feedback/no-answer';
+import { Covered } from '@/components/ui/layout/covered';
+import { Page } from '@/components/ui/layout/page';
 import { questionOf } from '@/lib/caddy/contract';
 import type { HandedShot } from '@/lib/data/open-shots';
 import { useProfile } from '@/lib/data/profile';
@@ -16,7 +16,7 @@ import {
   newCaddyValues,
   type CaddyValues,
 } from '@/lib/forms/caddy-form';
-import { useLiveForm } from '@/lib/forms/use-live-form';
+import { useLiveForm } from '@/lib/shot/use-live-form';
 
 import { AskButton } from './ask-button';
 import { CaddyFields } from './caddy-fields';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { Button } from '@/components/ui/buttons/button';
 import { useOffline } from '@/lib/caddy/use-offline';
 
 interface AskButtonProps {

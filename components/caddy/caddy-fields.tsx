@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ChoiceStrip } from '@/components/ui/choice-strip';
-import { Labeled } from '@/components/ui/labeled';
-import { Pair } from '@/components/ui/pair';
-import { Stepper } from '@/components/ui/stepper';
-import { TextField } from '@/components/ui/text-field';
-import { Type } from '@/components/ui/type';
+import { ChoiceStrip } from '@/components/ui/buttons/choice-strip';
+import { Labeled } from '@/components/ui/fields/labeled';
+import { Stepper } from '@/components/ui/fields/stepper';
+import { TextField } from '@/components/ui/fields/text-field';
+import { Pair } from '@/components/ui/layout/pair';
+import { AppText } from '@/components/ui/text/app-text';
+import { ELEVATION_DIRECTIONS } from '@/lib/format/amounts';
 import { CADDY_LABELS, type CaddyValues } from '@/lib/forms/caddy-form';
-import type { LiveForm } from '@/lib/forms/use-live-form';
 import { LIES, TERRAINS } from '@/lib/golf/conditions';
 import { LIMITS, RANGES } from '@/lib/golf/ranges';
-import { ELEVATION_DIRECTIONS } from '@/lib/words/amounts';
+import type { LiveForm } from '@/lib/shot/use-live-form';
 import { choiceWords, WIND_WORDS } from '@/lib/words/caddy-words';
 
 import { PinGrid } from './pin-grid';
@@ -59,15 +59,15 @@ export function CaddyFields({
       <Pair>
         <Labeled label="Wind direction">
           <WindDial value={values.windDir} onChange={(windDir) => change({ windDir })} />
-          <Type variant="link" style={styles.chosen}>
+          <AppText variant="link" style={styles.chosen}>
             {WIND_WORDS[values.windDir]}
-          </Type>
+          </AppText>
         </Labeled>
         <Labeled label="Pin">
           <PinGrid value={values.pinPosition} onChange={(pinPosition) => change({ pinPosition })} />
-          <Type variant="link" style={styles.chosen}>
+          <AppText variant="link" style={styles.chosen}>
             {choiceWords(values.pinPosition)}
-          </Type>
+          </AppText>
         </Labeled>
       </Pair>
       <Pair>

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { EditingBar } from '@/components/records/editing-bar';
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { Page } from '@/components/ui/page';
-import { Type } from '@/components/ui/type';
-import { useAnnouncement } from '@/components/ui/use-announcement';
-import { useBackAction } from '@/components/ui/use-back-action';
-import { ink, space } from '@/constants/theme';
+import { Button } from '@/components/ui/buttons/button';
+import { Notice } from '@/components/ui/feedback/notice';
+import { useAnnouncement } from '@/components/ui/feedback/use-announcement';
+import { useBackAction } from '@/components/ui/hooks/use-back-action';
+import { Page } from '@/components/ui/layout/page';
+import { AppText } from '@/components/ui/text/app-text';
+import { colors, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import type { AiConsult } from '@/lib/data/records';
-import { dotted } from '@/lib/words/amounts';
+import { dotted } from '@/lib/format/amounts';
 import { choiceWords, shotSummary } from '@/lib/words/caddy-words';
 
 import { AdviceSections } from './advice-sections';
@@ -59,20 +59,24 @@ export function ConsultPage({ consult, consulting, onNewShot }: ConsultPageProps
       }
     >
       <EditingBar record={isReopened ? consult : null} />
-      <Type color={ink.second}>
+      <AppText color={colors.second}>
         {dotted(
           shotSummary(consult, units),
           `pin ${choiceWords(consult.pinPosition).toLowerCase()}`,
         )}
-      </Type>
-      {consult.notes !== '' && <Type variant="small">“{consult.notes}”</Type>}
+      </AppText>
+      {consult.notes !== '' && <AppText variant="small">“{consult.notes}”</AppText>}
       <ShotNumbers shot={consult} bagClub={consult.bagClub} />
 
       <View aria-live="polite" style={styles.outcome}>
         {status === 'pending' && (
           <View style={styles.waiting}>
-            <ActivityIndicator aria-label="Waiting for the caddy" size="large" color={ink.pine} />
-            <Type variant="heading">Reading your shot…</Type>
+            <ActivityIndicator
+              aria-label="Waiting for the caddy"
+              size="large"
+              color={colors.pine}
+            />
+            <AppText variant="heading">Reading your shot…</AppText>
             <Button look="compact" icon="x" label="Cancel" onPress={backToForm} />
           </View>
         )}

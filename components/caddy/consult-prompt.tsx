@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
-import { Type } from '@/components/ui/type';
+import { Button } from '@/components/ui/buttons/button';
+import { Sheet } from '@/components/ui/layout/sheet';
+import { AppText } from '@/components/ui/text/app-text';
 
 import { Disclosure } from './disclosure';
 import type { Consulting } from './use-consulting';
@@ -41,10 +41,10 @@ export function ConsultPrompt({ consulting }: { consulting: Consulting }): React
         </>
       }
     >
-      <Type>
+      <AppText>
         The saved answer was given for the shot as it was. Replace that record and lose its answer,
         or keep it and add this shot as a new one?
-      </Type>
+      </AppText>
     </Sheet>
   );
 }

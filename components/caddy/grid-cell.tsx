@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Tappable } from '@/components/ui/tappable';
-import { useViewport } from '@/components/ui/use-viewport';
-import { ink } from '@/constants/theme';
+import { Tappable } from '@/components/ui/buttons/tappable';
+import { useViewport } from '@/components/ui/layout/use-viewport';
+import { colors } from '@/constants/theme';
 
 const MAX_GRID_SIZE = 162;
 const PAIR_GUTTERS = 44;
@@ -45,5 +45,5 @@ export const gridStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   mark: { width: 36, height: 36, borderRadius: 18, alignItems: 'center', justifyContent: 'center' },
-  chosen: { backgroundColor: ink.pine },
+  chosen: { backgroundColor: colors.pine },
 });

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Icon } from '@/components/ui/icon';
-import { ink } from '@/constants/theme';
+import { Icon } from '@/components/ui/text/icon';
+import { colors } from '@/constants/theme';
 import { PIN_POSITIONS, type PinPosition } from '@/lib/golf/conditions';
 import { choiceWords } from '@/lib/words/caddy-words';
 
@@ -23,7 +23,7 @@ export function PinGrid({ value, onChange }: PinGridProps): ReactElement {
     <View role="radiogroup" aria-label="Pin position" style={useGridStyle()}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
-          <Path d={GREEN} fill={ink.turf} stroke={ink.fringe} strokeWidth={2.5} />
+          <Path d={GREEN} fill={colors.turf} stroke={colors.fringe} strokeWidth={2.5} />
         </Svg>
       </View>
       {PIN_POSITIONS.map((position) => (
@@ -34,7 +34,7 @@ export function PinGrid({ value, onChange }: PinGridProps): ReactElement {
           onPress={() => onChange(position)}
         >
           {position === value ? (
-            <Icon name="flag" color={ink.card} />
+            <Icon name="flag" color={colors.card} />
           ) : (
             <View style={styles.hole} />
           )}
@@ -45,5 +45,5 @@ export function PinGrid({ value, onChange }: PinGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hole: { width: 6, height: 6, borderRadius: 3, backgroundColor: ink.second },
+  hole: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.second },
 });

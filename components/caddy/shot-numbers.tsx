@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AddClubsLink } from '@/components/calibration/add-clubs-link';
-import { Figure } from '@/components/ui/figure';
-import { LiveAnswer } from '@/components/ui/live-answer';
-import { Row } from '@/components/ui/row';
-import { Type } from '@/components/ui/type';
+import { LiveAnswer } from '@/components/ui/feedback/live-answer';
+import { Row } from '@/components/ui/layout/row';
+import { AppText } from '@/components/ui/text/app-text';
+import { Figure } from '@/components/ui/text/figure';
 import { useUnits } from '@/lib/data/profile';
 import type { AiConsult } from '@/lib/data/records';
+import { amountParts, dotted } from '@/lib/format/amounts';
 import { estimateShot, type ShotConditions } from '@/lib/golf/conditions';
-import { amountParts, dotted } from '@/lib/words/amounts';
 import { outOfRangeWords } from '@/lib/words/approach-words';
 import { adjustmentWords, aimOffWords } from '@/lib/words/caddy-words';
 
@@ -44,7 +44,9 @@ export function ShotNumbers({ shot, bagClub }: ShotNumbersProps): ReactElement {
         {estimate.isFeelShot && <Figure label="No full swing" value="Feel shot" />}
         {!bagClub && !estimate.isFeelShot && <AddClubsLink />}
       </Row>
-      <Type variant="small">{details ? `Estimate: ${details}` : 'Plays its true distance'}</Type>
+      <AppText variant="small">
+        {details ? `Estimate: ${details}` : 'Plays its true distance'}
+      </AppText>
     </LiveAnswer>
   );
 }

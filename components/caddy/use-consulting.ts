@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { confirmDone } from '@/components/ui/toast';
-import { useWrite } from '@/components/ui/use-write';
+import { confirmDone } from '@/components/ui/feedback/toast';
+import { useWrite } from '@/components/ui/hooks/use-write';
 import { isSameQuestion, type Question } from '@/lib/caddy/contract';
 import { caddyService } from '@/lib/caddy/service';
 import { askCaddy, cancelAsk, draftConsult, saveConsult, useConsults } from '@/lib/data/consults';

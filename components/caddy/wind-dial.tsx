@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { optionInk } from '@/components/ui/option-tile';
-import { ink } from '@/constants/theme';
+import { optionColor } from '@/components/ui/buttons/option-tile';
+import { Icon } from '@/components/ui/text/icon';
+import { colors } from '@/constants/theme';
 import { windDegrees, type WindDirection } from '@/lib/golf/conditions';
 import { WIND_WORDS } from '@/lib/words/caddy-words';
 
@@ -37,7 +37,7 @@ export function WindDial({ value, onChange }: WindDialProps): ReactElement {
         if (!direction) {
           return (
             <View key="golfer" style={gridStyles.cell}>
-              <Icon name="flag" size={14} color={ink.pine} />
+              <Icon name="flag" size={14} color={colors.pine} />
               <View style={styles.line} />
               <View style={styles.ball} />
             </View>
@@ -53,7 +53,7 @@ export function WindDial({ value, onChange }: WindDialProps): ReactElement {
             markStyle={{ transform: [{ rotate: `${degrees}deg` }, { translateY: inset }] }}
             onPress={() => onChange(direction)}
           >
-            <Icon name="arrow-down" size={20} color={optionInk(direction === value)} />
+            <Icon name="arrow-down" size={20} color={optionColor(direction === value)} />
           </GridCell>
         );
       })}
@@ -62,14 +62,14 @@ export function WindDial({ value, onChange }: WindDialProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dial: { borderRadius: 999, backgroundColor: ink.recess },
-  line: { width: 1, height: 12, marginVertical: 2, backgroundColor: ink.outline },
+  dial: { borderRadius: 999, backgroundColor: colors.recess },
+  line: { width: 1, height: 12, marginVertical: 2, backgroundColor: colors.outline },
   ball: {
     width: 8,
     height: 8,
     borderRadius: 4,
     borderWidth: 1,
-    borderColor: ink.second,
-    backgroundColor: ink.card,
+    borderColor: colors.second,
+    backgroundColor: colors.card,
   },
 });

@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { DeleteSheet } from '@/components/ui/delete-sheet';
-import { IconButton } from '@/components/ui/icon-button';
-import { MenuLine } from '@/components/ui/menu-line';
-import { Notice } from '@/components/ui/notice';
-import { Section } from '@/components/ui/section';
-import { Type } from '@/components/ui/type';
-import { useWrite } from '@/components/ui/use-write';
+import { Button } from '@/components/ui/buttons/button';
+import { IconButton } from '@/components/ui/buttons/icon-button';
+import { ListItem } from '@/components/ui/buttons/list-item';
+import { Notice } from '@/components/ui/feedback/notice';
+import { useWrite } from '@/components/ui/hooks/use-write';
+import { DeleteSheet } from '@/components/ui/layout/delete-sheet';
+import { Section } from '@/components/ui/layout/section';
+import { AppText } from '@/components/ui/text/app-text';
 import { acceptStarterBag, deleteClub, useProfile, useUnits } from '@/lib/data/profile';
+import { amount, dotted } from '@/lib/format/amounts';
 import { STARTER_BAG, type Club } from '@/lib/golf/bag';
 import { LIMITS } from '@/lib/golf/ranges';
-import { amount, dotted } from '@/lib/words/amounts';
 
 import { ClubSheet } from './club-sheet';
 
@@ -21,7 +21,7 @@ export function ClubsSection(): ReactElement {
   const units = useUnits();
   const { attempt, problem } = useWrite();
   const [editing, setEditing] = useState<{ club: Club | null } | null>(null);
-  const [doomed, setDoomed] = useState<Club | null>(null);
+  const [deleting, setDeleting] = useState<Club | null>(null);
   const carry = (club: Pick<Club, 'fullCarryYd'>): string =>
     amount(club.fullCarryYd, 'yards', units);
 
@@ -29,13 +29,13 @@ export function ClubsSection(): ReactElement {
     <Section title="Clubs">
       {clubs.length === 0 && (
         <>
-          <Type variant="small">
+          <AppText variant="small">
             Add your own carries, or start from a typical 15–20 handicap bag and adjust it:{' '}
             {STARTER_BAG.map(
               (club) => `${club.name}\u00A0${carry(club).replace(' ', '\u00A0')}`,
             ).join(', ')}
             .
-          </Type>
+          </AppText>
           <Button
             look="secondary"
             label="Use the starter bag"
@@ -49,7 +49,7 @@ export function ClubsSection(): ReactElement {
         {clubs.map((club) => (
           <View key={club.id} style={styles.club}>
             <View style={styles.details}>
-              <MenuLine
+              <ListItem
                 title={club.name}
                 detail={dotted(
                   carry(club),
@@ -61,7 +61,7 @@ export function ClubsSection(): ReactElement {
             <IconButton
               icon="trash-2"
               label={`Delete ${club.name}`}
-              onPress={() => setDoomed(club)}
+              onPress={() => setDeleting(club)}
             />
           </View>
         ))}
@@ -79,12 +79,12 @@ export function ClubsSection(): ReactElement {
       )}
 
       {editing && <ClubSheet club={editing.club} onClose={() => setEditing(null)} />}
-      {doomed && (
+      {deleting && (
         <DeleteSheet
           title="Delete this club?"
-          detail={`${doomed.name} leaves your bag. Saved shots that name it stay as they are.`}
-          onDelete={() => deleteClub(doomed.id)}
-          onClose={() => setDoomed(null)}
+          detail={`${deleting.name} leaves your bag. Saved shots that name it stay as they are.`}
+          onDelete={() => deleteClub(deleting.id)}
+          onClose={() => setDeleting(null)}
         />
       )}
     </Section>

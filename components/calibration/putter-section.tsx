@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { Pair } from '@/components/ui/pair';
-import { Section } from '@/components/ui/section';
-import { Stepper } from '@/components/ui/stepper';
-import { confirmDone } from '@/components/ui/toast';
-import { Type } from '@/components/ui/type';
-import { useWrite } from '@/components/ui/use-write';
+import { Button } from '@/components/ui/buttons/button';
+import { Notice } from '@/components/ui/feedback/notice';
+import { confirmDone } from '@/components/ui/feedback/toast';
+import { Stepper } from '@/components/ui/fields/stepper';
+import { useWrite } from '@/components/ui/hooks/use-write';
+import { Pair } from '@/components/ui/layout/pair';
+import { Section } from '@/components/ui/layout/section';
+import { AppText } from '@/components/ui/text/app-text';
 import { savePutter, useProfile } from '@/lib/data/profile';
-import { resolveEntries } from '@/lib/forms/entry';
 import { PUTTER_LABELS, putterValues } from '@/lib/forms/calibration-forms';
-import { useLiveForm } from '@/lib/forms/use-live-form';
+import { resolveEntries } from '@/lib/forms/entry';
 import { RANGES } from '@/lib/golf/ranges';
+import { useLiveForm } from '@/lib/shot/use-live-form';
 
 export function PutterSection(): ReactElement {
   const { putter, settings } = useProfile();
@@ -27,10 +27,10 @@ export function PutterSection(): ReactElement {
 
   return (
     <Section title="Putter">
-      <Type variant="small">
+      <AppText variant="small">
         On a flat green, hit a few putts with the same backstroke and measure how far they roll.
         {putter ? '' : ' Nothing is used until you save.'}
-      </Type>
+      </AppText>
       <Pair>
         <Stepper
           label={PUTTER_LABELS.backstrokeIn}

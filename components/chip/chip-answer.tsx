@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LiveAnswer } from '@/components/ui/live-answer';
-import { Type } from '@/components/ui/type';
-import { ink } from '@/constants/theme';
+import { LiveAnswer } from '@/components/ui/feedback/live-answer';
+import { AppText } from '@/components/ui/text/app-text';
+import { colors } from '@/constants/theme';
+import { dotted } from '@/lib/format/amounts';
 import type { ChipAdvice } from '@/lib/golf/chip';
-import { dotted } from '@/lib/words/amounts';
 import { OUTSIDE_RULE_MESSAGE, TECHNIQUE_CARDS } from '@/lib/words/chip-words';
 
 export const CHIP_ANSWER_HEIGHT = 112;
@@ -19,13 +19,13 @@ export function ChipAnswer({ plan }: { plan: ChipAdvice }): ReactElement {
 
   return (
     <LiveAnswer spoken={dotted(plan.club, how, warning)} style={styles.answer}>
-      <Type variant="caption">Club, by the Rule of 12</Type>
-      <Type variant={plan.club.length > 10 ? 'answer' : 'hero'}>{plan.club}</Type>
-      <Type>{how}</Type>
+      <AppText variant="caption">Club, by the Rule of 12</AppText>
+      <AppText variant={plan.club.length > 10 ? 'answer' : 'hero'}>{plan.club}</AppText>
+      <AppText>{how}</AppText>
       {warning && (
-        <Type variant="small" color={ink.error}>
+        <AppText variant="small" color={colors.error}>
           {warning}
-        </Type>
+        </AppText>
       )}
     </LiveAnswer>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Type } from '@/components/ui/type';
-import { CORNER, ink, space } from '@/constants/theme';
+import { AppText } from '@/components/ui/text/app-text';
+import { Icon } from '@/components/ui/text/icon';
+import { CORNER, colors, space } from '@/constants/theme';
 import type { Technique } from '@/lib/golf/chip';
 import { TECHNIQUE_CARDS } from '@/lib/words/chip-words';
 
@@ -11,14 +11,14 @@ export function TechniqueCard({ technique }: { technique: Technique }): ReactEle
   const { idea, tips } = TECHNIQUE_CARDS[technique];
   return (
     <View style={styles.card}>
-      <Type variant="caption" color={ink.pine}>
+      <AppText variant="caption" color={colors.pine}>
         Technique
-      </Type>
-      <Type variant="heading">{idea}</Type>
+      </AppText>
+      <AppText variant="heading">{idea}</AppText>
       {tips.map((tip) => (
         <View key={tip} style={styles.tip}>
-          <Icon name="check" color={ink.pine} style={styles.tick} />
-          <Type style={styles.text}>{tip}</Type>
+          <Icon name="check" color={colors.pine} style={styles.tick} />
+          <AppText style={styles.text}>{tip}</AppText>
         </View>
       ))}
     </View>
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     marginTop: space.sm,
     padding: space.md,
     borderRadius: CORNER,
-    backgroundColor: ink.wash,
+    backgroundColor: colors.wash,
   },
   tip: { flexDirection: 'row', gap: space.sm },
   tick: { marginTop: 2 },

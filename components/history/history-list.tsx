@@ -2,16 +2,16 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DeleteSheet } from '@/components/ui/delete-sheet';
-import { Type } from '@/components/ui/type';
-import { useGoTo } from '@/components/ui/use-go-to';
+import { useNavigate } from '@/components/ui/hooks/use-navigate';
+import { DeleteSheet } from '@/components/ui/layout/delete-sheet';
+import { AppText } from '@/components/ui/text/app-text';
 import { TOOL_ROUTES } from '@/constants/routes';
 import { space } from '@/constants/theme';
 import { deleteRecord } from '@/lib/data/lifecycle';
 import { reopenRecord } from '@/lib/data/open-shots';
 import { useUnits } from '@/lib/data/profile';
 import type { SavedRecord, Tool } from '@/lib/data/records';
-import { dotted } from '@/lib/words/amounts';
+import { dotted } from '@/lib/format/amounts';
 import { savedOn, summarizeRecord, TOOL_NAMES } from '@/lib/words/record-words';
 
 import { HistoryRow } from './history-row';
@@ -27,14 +27,14 @@ interface HistoryListProps {
 export function HistoryList({ records, tool }: HistoryListProps): ReactElement {
   const list = useRef<FlashListRef<SavedRecord>>(null);
   const units = useUnits();
-  const goTo = useGoTo();
-  const [doomed, setDoomed] = useState<SavedRecord | null>(null);
+  const navigate = useNavigate();
+  const [deleting, setDeleting] = useState<SavedRecord | null>(null);
 
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [tool]);
 
   function open(record: SavedRecord): void {
     reopenRecord(record);
-    goTo(TOOL_ROUTES[record.kind]);
+    navigate(TOOL_ROUTES[record.kind]);
   }
 
   return (
@@ -44,19 +44,19 @@ export function HistoryList({ records, tool }: HistoryListProps): ReactElement {
         data={tool ? records.filter(({ kind }) => kind === tool) : records}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={FOLLOWS_DATA}
-        renderItem={({ item }) => <HistoryRow record={item} onOpen={open} onDelete={setDoomed} />}
+        renderItem={({ item }) => <HistoryRow record={item} onOpen={open} onDelete={setDeleting} />}
         ListEmptyComponent={EmptyHistory}
       />
-      {doomed && (
+      {deleting && (
         <DeleteSheet
           title="Delete this read?"
           detail={dotted(
-            TOOL_NAMES[doomed.kind],
-            summarizeRecord(doomed, units).result,
-            savedOn(doomed),
+            TOOL_NAMES[deleting.kind],
+            summarizeRecord(deleting, units).result,
+            savedOn(deleting),
           )}
-          onDelete={() => deleteRecord(doomed)}
-          onClose={() => setDoomed(null)}
+          onDelete={() => deleteRecord(deleting)}
+          onClose={() => setDeleting(null)}
         />
       )}
     </>
@@ -66,12 +66,12 @@ export function HistoryList({ records, tool }: HistoryListProps): ReactElement {
 function EmptyHistory(): ReactElement {
   return (
     <View style={styles.empty}>
-      <Type variant="figure" style={styles.centered}>
+      <AppText variant="figure" style={styles.centered}>
         No saved reads yet
-      </Type>
-      <Type variant="small" style={styles.centered}>
+      </AppText>
+      <AppText variant="small" style={styles.centered}>
         Tap Save in a tool, and the shot will be here.
-      </Type>
+      </AppText>
     </View>
   );
 }

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/row';
-import { Type } from '@/components/ui/type';
-import { ink, space } from '@/constants/theme';
+import { IconButton } from '@/components/ui/buttons/icon-button';
+import { Row } from '@/components/ui/layout/row';
+import { AppText } from '@/components/ui/text/app-text';
+import { Icon } from '@/components/ui/text/icon';
+import { colors, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import type { SavedRecord } from '@/lib/data/records';
-import { dotted } from '@/lib/words/amounts';
+import { dotted } from '@/lib/format/amounts';
 import { savedOn, summarizeRecord, TOOL_NAMES } from '@/lib/words/record-words';
 
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
@@ -51,14 +51,14 @@ export function HistoryRow({ record, onOpen, onDelete }: HistoryRowProps): React
         onPress={() => onOpen(record)}
       >
         <Row style={styles.heading}>
-          <Type variant="caption" color={ink.pine}>
+          <AppText variant="caption" color={colors.pine}>
             {tool}
-          </Type>
-          <Type variant="fine">{date}</Type>
+          </AppText>
+          <AppText variant="fine">{date}</AppText>
         </Row>
-        <Type variant="heading">{result}</Type>
-        <Type variant="small">{shot}</Type>
-        {note !== '' && <Type numberOfLines={2}>{note}</Type>}
+        <AppText variant="heading">{result}</AppText>
+        <AppText variant="small">{shot}</AppText>
+        {note !== '' && <AppText numberOfLines={2}>{note}</AppText>}
       </Pressable>
       <IconButton
         icon="trash-2"
@@ -73,7 +73,7 @@ export function HistoryRow({ record, onOpen, onDelete }: HistoryRowProps): React
 function renderDeleteCue(): ReactElement {
   return (
     <View aria-hidden style={styles.cue}>
-      <Icon name="trash-2" size={22} color={ink.card} />
+      <Icon name="trash-2" size={22} color={colors.card} />
     </View>
   );
 }
@@ -82,12 +82,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     borderTopWidth: 1,
-    borderColor: ink.hairline,
-    backgroundColor: ink.page,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
   },
   summary: { flex: 1, gap: 2, paddingLeft: space.md, paddingVertical: 12 },
   heading: { justifyContent: 'flex-start' },
   pressed: { opacity: 0.6 },
   bin: { alignSelf: 'center', marginRight: space.xs },
-  cue: { width: 88, alignItems: 'center', justifyContent: 'center', backgroundColor: ink.error },
+  cue: { width: 88, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.error },
 });

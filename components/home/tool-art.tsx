@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { ink } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import type { Tool } from '@/lib/data/records';
 import { discPath } from '@/lib/drawing/geometry';
 
@@ -41,14 +41,14 @@ const ART: Record<Tool, Record<'turf' | 'guide' | 'line' | 'solid' | 'ball', str
 
 export function ToolArt({ tool }: { tool: Tool }): ReactElement {
   const { turf, guide, line, solid, ball } = ART[tool];
-  const pen = { stroke: ink.pine, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  const pen = { stroke: colors.pine, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return (
     <Svg width="100%" height="100%" viewBox="0 0 120 100">
-      <Path d={turf} fill={ink.turf} />
+      <Path d={turf} fill={colors.turf} />
       <Path d={guide} {...pen} fill="none" strokeDasharray={tool === 'caddy' ? undefined : '2 4'} />
       <Path d={line} {...pen} fill="none" strokeWidth={2} />
-      <Path d={solid} {...pen} fill={ink.pine} strokeWidth={1.5} />
-      <Path d={ball} {...pen} fill={ink.card} strokeWidth={1.5} />
+      <Path d={solid} {...pen} fill={colors.pine} strokeWidth={1.5} />
+      <Path d={ball} {...pen} fill={colors.card} strokeWidth={1.5} />
     </Svg>
   );
 }

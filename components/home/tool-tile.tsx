@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Tappable } from '@/components/ui/tappable';
-import { TOOL_ICONS } from '@/components/ui/tool-icons';
-import { Type } from '@/components/ui/type';
-import { useGoTo } from '@/components/ui/use-go-to';
-import { useViewport } from '@/components/ui/use-viewport';
+import { Tappable } from '@/components/ui/buttons/tappable';
+import { useNavigate } from '@/components/ui/hooks/use-navigate';
+import { useViewport } from '@/components/ui/layout/use-viewport';
+import { AppText } from '@/components/ui/text/app-text';
+import { Icon } from '@/components/ui/text/icon';
+import { TOOL_ICONS } from '@/components/ui/text/tool-icons';
 import { TOOL_ROUTES } from '@/constants/routes';
-import { CORNER, ink, space } from '@/constants/theme';
+import { CORNER, colors, space } from '@/constants/theme';
 import { leaveSavedShot } from '@/lib/data/open-shots';
 import type { Tool } from '@/lib/data/records';
 
@@ -24,11 +24,11 @@ const TILES: Record<Tool, { title: string; gives: string }> = {
 export function ToolTile({ tool }: { tool: Tool }): ReactElement {
   const { title, gives } = TILES[tool];
   const { isLargeType } = useViewport();
-  const goTo = useGoTo();
+  const navigate = useNavigate();
 
   function open(): void {
     leaveSavedShot(tool);
-    goTo(TOOL_ROUTES[tool]);
+    navigate(TOOL_ROUTES[tool]);
   }
 
   return (
@@ -37,14 +37,14 @@ export function ToolTile({ tool }: { tool: Tool }): ReactElement {
       style={[styles.tile, isLargeType && styles.wide]}
       onPress={open}
     >
-      <Icon name={TOOL_ICONS[tool]} color={ink.pine} />
+      <Icon name={TOOL_ICONS[tool]} color={colors.pine} />
       <View aria-hidden style={styles.art}>
         <View style={StyleSheet.absoluteFill}>
           <ToolArt tool={tool} />
         </View>
       </View>
-      <Type variant="control">{title}</Type>
-      <Type variant="small">{gives}</Type>
+      <AppText variant="control">{title}</AppText>
+      <AppText variant="small">{gives}</AppText>
     </Tappable>
   );
 }
@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
     padding: 12,
     borderWidth: 1,
     borderRadius: CORNER,
-    borderColor: ink.fringe,
-    backgroundColor: ink.card,
+    borderColor: colors.fringe,
+    backgroundColor: colors.card,
   },
   wide: { flexBasis: '100%' },
   art: { flexGrow: 1, minHeight: 56, marginBottom: space.sm },

@@ -1,18 +1,18 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Pair } from '@/components/ui/pair';
-import { Stepper } from '@/components/ui/stepper';
-import { Type } from '@/components/ui/type';
+import { Button } from '@/components/ui/buttons/button';
+import { Stepper } from '@/components/ui/fields/stepper';
+import { Pair } from '@/components/ui/layout/pair';
+import { AppText } from '@/components/ui/text/app-text';
 import { space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
+import { amount } from '@/lib/format/amounts';
 import { isValid, type Entry } from '@/lib/forms/entry';
 import { editSegment, type PuttValues } from '@/lib/forms/putt-form';
-import type { LiveForm } from '@/lib/forms/use-live-form';
 import { RANGES } from '@/lib/golf/ranges';
 import { roundTo } from '@/lib/golf/rounding';
-import { amount } from '@/lib/words/amounts';
+import type { LiveForm } from '@/lib/shot/use-live-form';
 import { scaledBreakWords, segmentFieldName } from '@/lib/words/putt-words';
 
 const NONE_FOUND: Entry = { text: '', problem: '' };
@@ -51,7 +51,7 @@ export function FoundBreak(props: FoundBreakProps): ReactElement {
         />
         <View style={styles.status}>
           {overrideIn === null ? (
-            <Type variant="small">{scaled || status}</Type>
+            <AppText variant="small">{scaled || status}</AppText>
           ) : (
             <Button
               look="link"

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure } from '@/components/ui/figure';
-import { LabelAt } from '@/components/ui/label-at';
-import { LiveAnswer } from '@/components/ui/live-answer';
-import { useBodyHeight } from '@/components/ui/page';
-import { Row } from '@/components/ui/row';
-import { FRINGE_WIDTH, Turf } from '@/components/ui/turf';
-import { Type } from '@/components/ui/type';
-import { useViewport } from '@/components/ui/use-viewport';
-import { ink, space } from '@/constants/theme';
+import { LiveAnswer } from '@/components/ui/feedback/live-answer';
+import { useBodyHeight } from '@/components/ui/layout/page';
+import { Row } from '@/components/ui/layout/row';
+import { useViewport } from '@/components/ui/layout/use-viewport';
+import { LabelAt } from '@/components/ui/pictures/label-at';
+import { FRINGE_WIDTH, Turf } from '@/components/ui/pictures/turf';
+import { AppText } from '@/components/ui/text/app-text';
+import { Figure } from '@/components/ui/text/figure';
+import { colors, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import type { PuttReading, Unsaved } from '@/lib/data/records';
 import { sketchPutt } from '@/lib/drawing/putt-sketch';
+import { amountParts, dotted, slopeWords } from '@/lib/format/amounts';
 import { SIDES } from '@/lib/golf/putt';
 import { clamp } from '@/lib/golf/rounding';
-import { amountParts, dotted, slopeWords } from '@/lib/words/amounts';
 import * as words from '@/lib/words/putt-words';
 
 import { Hand } from './hand';
@@ -38,15 +38,15 @@ export function FullRead({ putt }: { putt: Unsaved<PuttReading> }): ReactElement
   return (
     <>
       <LiveAnswer spoken={`${headline}. ${atCup}`}>
-        <Type variant="hero">{headline}</Type>
-        <Type color={ink.second}>{atCup}</Type>
+        <AppText variant="hero">{headline}</AppText>
+        <AppText color={colors.second}>{atCup}</AppText>
       </LiveAnswer>
 
       <Turf style={styles.green}>
         <LabelAt share={(sketch.aim[0] ?? 0) / width}>
-          <Type variant="link" style={styles.aimLabel}>
+          <AppText variant="link" style={styles.aimLabel}>
             Aim here
-          </Type>
+          </AppText>
         </LabelAt>
         <PuttPicture
           width={width}
@@ -56,15 +56,15 @@ export function FullRead({ putt }: { putt: Unsaved<PuttReading> }): ReactElement
         />
         <View style={[styles.sides, !isLargeType && styles.sidesOverlay]}>
           {SIDES.map((side) => (
-            <Type
+            <AppText
               key={side}
               testID={`${side}-of-line`}
               variant="caption"
-              color={ink.second}
+              color={colors.second}
               style={[styles.side, { textAlign: side }]}
             >
               {words.sideLabels(side, putt.aimSide, putt.handedness).join('\n')}
-            </Type>
+            </AppText>
           ))}
         </View>
       </Turf>
@@ -80,19 +80,19 @@ export function FullRead({ putt }: { putt: Unsaved<PuttReading> }): ReactElement
           <Hand fingers={segment.fingers} side={segment.direction} />
           <View style={styles.side}>
             {putt.segments.length > 1 && (
-              <Type variant="caption">{`Segment ${index + 1} · ${segment.lengthPct}%`}</Type>
+              <AppText variant="caption">{`Segment ${index + 1} · ${segment.lengthPct}%`}</AppText>
             )}
-            <Type variant="control">{words.fingerWords(segment, putt.measuredFt)}</Type>
+            <AppText variant="control">{words.fingerWords(segment, putt.measuredFt)}</AppText>
             {index === 0 && (
-              <Type variant="small">{words.handDistanceWords(putt.stimp, units)}</Type>
+              <AppText variant="small">{words.handDistanceWords(putt.stimp, units)}</AppText>
             )}
           </View>
         </View>
       ))}
 
-      <Type variant="small">
+      <AppText variant="small">
         {dotted(`${putt.steps} steps`, slopeWords(putt.slopePct), `stimp ${putt.stimp}`)}
-      </Type>
+      </AppText>
     </>
   );
 }
@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
   sides: { flexDirection: 'row', padding: 12 },
   sidesOverlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   side: { flex: 1 },
-  figures: { paddingBottom: 12, borderBottomWidth: 1, borderColor: ink.hairline },
+  figures: { paddingBottom: 12, borderBottomWidth: 1, borderColor: colors.hairline },
   fingers: { flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { ink } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import type { Side } from '@/lib/golf/putt';
 
 const SIZE = 64;
@@ -19,7 +19,7 @@ export function Hand({ fingers, side }: { fingers: number; side: Side }): ReactE
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE}>
         <G transform={side === 'left' ? `translate(${SIZE} 0) scale(-1 1)` : undefined}>
-          <Path d={PALM} fill={ink.card} stroke={ink.outline} />
+          <Path d={PALM} fill={colors.card} stroke={colors.outline} />
           {TIP_YS.map((tipY, index) => {
             const edge = `M${17 + index * FINGER_WIDTH} ${KNUCKLE_Y}V${tipY}a${radius} ${radius} 0 0 1`;
             const filled = fingers - index;
@@ -27,11 +27,11 @@ export function Hand({ fingers, side }: { fingers: number; side: Side }): ReactE
               <G key={tipY}>
                 <Path
                   d={`${edge} ${FINGER_WIDTH} 0V${KNUCKLE_Y}`}
-                  fill={filled >= 1 ? ink.pine : ink.card}
-                  stroke={ink.outline}
+                  fill={filled >= 1 ? colors.pine : colors.card}
+                  stroke={colors.outline}
                 />
                 {filled === 0.5 && (
-                  <Path d={`${edge} ${radius} ${-radius}V${KNUCKLE_Y}`} fill={ink.pine} />
+                  <Path d={`${edge} ${radius} ${-radius}V${KNUCKLE_Y}`} fill={colors.pine} />
                 )}
               </G>
             );

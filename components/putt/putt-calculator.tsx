@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
+import { StimpButton } from '@/components/green-speed/stimp-button';
+import { useStimp } from '@/components/green-speed/use-stimp';
 import { EditingBar } from '@/components/records/editing-bar';
 import { SaveButton } from '@/components/records/save-button';
-import { StimpButton } from '@/components/records/stimp-button';
 import { useNextShot } from '@/components/records/use-next-shot';
 import { useSaving } from '@/components/records/use-saving';
-import { useStimp } from '@/components/records/use-stimp';
-import { Button } from '@/components/ui/button';
-import { Covered } from '@/components/ui/covered';
-import { Page } from '@/components/ui/page';
-import { useBackAction } from '@/components/ui/use-back-action';
-import { useWrite } from '@/components/ui/use-write';
+import { Button } from '@/components/ui/buttons/button';
+import { useBackAction } from '@/components/ui/hooks/use-back-action';
+import { useWrite } from '@/components/ui/hooks/use-write';
+import { Covered } from '@/components/ui/layout/covered';
+import { Page } from '@/components/ui/layout/page';
 import { changeSettings, useProfile } from '@/lib/data/profile';
 import type { PuttReading } from '@/lib/data/records';
 import {
@@ -20,7 +20,7 @@ import {
   savedPutt,
   type PuttValues,
 } from '@/lib/forms/putt-form';
-import { useLiveForm } from '@/lib/forms/use-live-form';
+import { useLiveForm } from '@/lib/shot/use-live-form';
 
 import { FullRead } from './full-read';
 import { PuttFields } from './putt-fields';

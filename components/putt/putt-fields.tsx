@@ -1,11 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { NumberStrip } from '@/components/ui/number-strip';
-import { Row } from '@/components/ui/row';
+import { Button } from '@/components/ui/buttons/button';
+import { NumberStrip } from '@/components/ui/fields/number-strip';
+import { Row } from '@/components/ui/layout/row';
 import { space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
+import { amount, SLOPE_DIRECTIONS } from '@/lib/format/amounts';
 import { isValid, type Entry } from '@/lib/forms/entry';
 import {
   addSegment,
@@ -14,10 +15,9 @@ import {
   totalProblem,
   type PuttValues,
 } from '@/lib/forms/putt-form';
-import type { LiveForm } from '@/lib/forms/use-live-form';
 import { pacedFeet } from '@/lib/golf/putt';
 import { LIMITS, RANGES } from '@/lib/golf/ranges';
-import { amount, SLOPE_DIRECTIONS } from '@/lib/words/amounts';
+import type { LiveForm } from '@/lib/shot/use-live-form';
 
 import { FoundBreak } from './found-break';
 import { SegmentFields } from './segment-fields';

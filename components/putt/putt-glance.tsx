@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure } from '@/components/ui/figure';
-import { LiveAnswer } from '@/components/ui/live-answer';
-import { NoAnswer } from '@/components/ui/no-answer';
-import { useBodyHeight } from '@/components/ui/page';
-import { Row } from '@/components/ui/row';
-import { FRINGE_WIDTH, Turf } from '@/components/ui/turf';
-import { Type } from '@/components/ui/type';
-import { useViewport } from '@/components/ui/use-viewport';
+import { LiveAnswer } from '@/components/ui/feedback/live-answer';
+import { NoAnswer } from '@/components/ui/feedback/no-answer';
+import { useBodyHeight } from '@/components/ui/layout/page';
+import { Row } from '@/components/ui/layout/row';
+import { useViewport } from '@/components/ui/layout/use-viewport';
+import { FRINGE_WIDTH, Turf } from '@/components/ui/pictures/turf';
+import { AppText } from '@/components/ui/text/app-text';
+import { Figure } from '@/components/ui/text/figure';
 import { useUnits } from '@/lib/data/profile';
 import type { PuttReading, Unsaved } from '@/lib/data/records';
 import { sketchPutt } from '@/lib/drawing/putt-sketch';
+import { amountParts } from '@/lib/format/amounts';
 import type { Outcome } from '@/lib/forms/entry';
 import { clamp } from '@/lib/golf/rounding';
-import { amountParts } from '@/lib/words/amounts';
 import { aimAtCup, aimHeadline, describePutt } from '@/lib/words/putt-words';
 
 import { PuttPicture } from './putt-picture';
@@ -52,11 +52,11 @@ export function PuttGlance({ reading }: { reading: Outcome<Unsaved<PuttReading>>
       )}
       <View style={styles.words}>
         <LiveAnswer spoken={`${headline}. ${atCup}`}>
-          <Type variant="caption">Aim, from center</Type>
-          <Type variant="answer" style={headline.length > 10 && styles.long}>
+          <AppText variant="caption">Aim, from center</AppText>
+          <AppText variant="answer" style={headline.length > 10 && styles.long}>
             {headline}
-          </Type>
-          <Type variant="small">{atCup}</Type>
+          </AppText>
+          <AppText variant="small">{atCup}</AppText>
         </LiveAnswer>
         <Row>
           <Figure label="Adjusted" {...amountParts(putt.adjustedFt, 'feet', units)} />

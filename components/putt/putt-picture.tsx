@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { GlidingPath } from '@/components/ui/gliding-path';
-import { useGlide } from '@/components/ui/use-glide';
-import { ink } from '@/constants/theme';
+import { GlidingPath } from '@/components/ui/pictures/gliding-path';
+import { useGlide } from '@/components/ui/pictures/use-glide';
+import { colors } from '@/constants/theme';
 import { discPath, pathThrough, type Size } from '@/lib/drawing/geometry';
 import type { PuttSketch } from '@/lib/drawing/putt-sketch';
 
@@ -55,31 +55,36 @@ export function PuttPicture({
   return (
     <View accessible role="img" aria-label={description}>
       <Svg width={width} height={height}>
-        <Path d={contours} fill="none" stroke={ink.fringe} strokeOpacity={0.5} />
-        <GlidingPath glide={glide} draw={drawStartLine} stroke={ink.text} strokeDasharray="3 5" />
+        <Path d={contours} fill="none" stroke={colors.fringe} strokeOpacity={0.5} />
+        <GlidingPath
+          glide={glide}
+          draw={drawStartLine}
+          stroke={colors.text}
+          strokeDasharray="3 5"
+        />
         <GlidingPath
           testID="putt-line"
           glide={glide}
           draw={drawLine}
-          stroke={ink.pine}
+          stroke={colors.pine}
           strokeWidth={3}
         />
-        <GlidingPath glide={glide} draw={drawMarks} stroke={ink.pine} strokeWidth={2} />
+        <GlidingPath glide={glide} draw={drawMarks} stroke={colors.pine} strokeWidth={2} />
         <GlidingPath
           glide={glide}
           draw={drawCup}
-          fill={ink.text}
-          stroke={ink.card}
+          fill={colors.text}
+          stroke={colors.card}
           strokeWidth={1.5}
         />
         <GlidingPath
           glide={glide}
           draw={drawAim}
-          fill={ink.card}
-          stroke={ink.pine}
+          fill={colors.card}
+          stroke={colors.pine}
           strokeWidth={2}
         />
-        <Path d={discPath(ballX, ballY, BALL_RADIUS)} fill={ink.card} stroke={ink.second} />
+        <Path d={discPath(ballX, ballY, BALL_RADIUS)} fill={colors.card} stroke={colors.second} />
       </Svg>
     </View>
   );

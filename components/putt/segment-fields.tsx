@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { NumberStrip } from '@/components/ui/number-strip';
-import { Pair } from '@/components/ui/pair';
-import { Segmented } from '@/components/ui/segmented';
-import { Stepper } from '@/components/ui/stepper';
-import type { EntryMethod } from '@/components/ui/use-number-field';
-import { useViewport } from '@/components/ui/use-viewport';
-import { ink, space } from '@/constants/theme';
+import { Button } from '@/components/ui/buttons/button';
+import { Segmented } from '@/components/ui/buttons/segmented';
+import { NumberStrip } from '@/components/ui/fields/number-strip';
+import { Stepper } from '@/components/ui/fields/stepper';
+import type { EntryMethod } from '@/components/ui/fields/use-number-field';
+import { Pair } from '@/components/ui/layout/pair';
+import { useViewport } from '@/components/ui/layout/use-viewport';
+import { colors, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import { isValid, type Entry } from '@/lib/forms/entry';
 import {
@@ -18,9 +18,9 @@ import {
   type PuttValues,
   type SegmentValues,
 } from '@/lib/forms/putt-form';
-import type { LiveForm } from '@/lib/forms/use-live-form';
 import { oppositeSide, SIDES } from '@/lib/golf/putt';
 import { RANGES } from '@/lib/golf/ranges';
+import type { LiveForm } from '@/lib/shot/use-live-form';
 import { scaledBreakWords, segmentFieldName, slopeFeel } from '@/lib/words/putt-words';
 
 const AIM_CHOICES = SIDES.map((side) => ({
@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     marginTop: space.md,
     paddingTop: 12,
     borderTopWidth: 1,
-    borderColor: ink.hairline,
+    borderColor: colors.hairline,
   },
   length: { marginBottom: space.sm },
   remove: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },

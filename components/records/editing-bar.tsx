@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
-import { Type } from '@/components/ui/type';
-import { CORNER, ink } from '@/constants/theme';
+import { Button } from '@/components/ui/buttons/button';
+import { Row } from '@/components/ui/layout/row';
+import { AppText } from '@/components/ui/text/app-text';
+import { CORNER, colors } from '@/constants/theme';
 import { startNewShot } from '@/lib/data/open-shots';
 import type { SavedRecord } from '@/lib/data/records';
 import { savedOn } from '@/lib/words/record-words';
@@ -16,16 +16,16 @@ export function EditingBar({ record }: { record: SavedRecord | null }): ReactEle
 
   return (
     <Row style={styles.bar}>
-      <Type variant="small" color={ink.text} numberOfLines={4} style={styles.text}>
+      <AppText variant="small" color={colors.text} numberOfLines={4} style={styles.text}>
         Editing {savedOn(record)}
         {note && `\n${note}`}
-      </Type>
+      </AppText>
       <Button look="link" label="Start new" onPress={() => startNewShot(record.kind)} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: 12, borderRadius: CORNER, backgroundColor: ink.wash },
+  bar: { paddingHorizontal: 12, borderRadius: CORNER, backgroundColor: colors.wash },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, marginVertical: 6 },
 });

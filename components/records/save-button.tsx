@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
+import { Button } from '@/components/ui/buttons/button';
+import { TextField } from '@/components/ui/fields/text-field';
+import { Sheet } from '@/components/ui/layout/sheet';
 import { lengthProblem } from '@/lib/forms/entry';
 import { LIMITS } from '@/lib/golf/ranges';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/feedback/notice';
 
 /** Reports stored data that this version could not read. */
 export function UnreadableNotice({ count }: { count: number }): ReactElement | null {

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { Scroller } from '@/components/ui/field-scroll';
-import { useSteady } from '@/components/ui/use-steady';
+import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
+import type { Scroller } from '@/components/ui/layout/field-scroll';
 import { startNewShot } from '@/lib/data/open-shots';
 import type { SavedRecord } from '@/lib/data/records';
 
@@ -19,7 +19,7 @@ interface NextShot {
 export function useNextShot(reopened: SavedRecord | null, clear: () => void): NextShot {
   const scroller: Scroller = useRef(null);
 
-  const nextShot = useSteady(() => {
+  const nextShot = useStableCallback(() => {
     if (reopened) return startNewShot(reopened.kind);
     Keyboard.dismiss();
     scroller.current?.scrollTo({ y: 0, animated: false });

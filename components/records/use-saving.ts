@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { confirmDone } from '@/components/ui/toast';
-import { useSteady } from '@/components/ui/use-steady';
-import { useWrite } from '@/components/ui/use-write';
+import { confirmDone } from '@/components/ui/feedback/toast';
+import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
+import { useWrite } from '@/components/ui/hooks/use-write';
 import { saveRecord, stamp, useHistory } from '@/lib/data/history';
 import { reopenRecord } from '@/lib/data/open-shots';
 import type { NotedRecord, Unsaved } from '@/lib/data/records';
@@ -49,7 +49,7 @@ export function useSaving(
     forgetProblem();
   }
 
-  const save = useSteady(async (as: 'new' | 'update') => {
+  const save = useStableCallback(async (as: 'new' | 'update') => {
     if (!shot) return;
     const previous = as === 'update' ? reopened : null;
     const record = { ...shot, ...stamp(previous?.id ?? newId, previous), note };

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Disclosure } from '@/components/caddy/disclosure';
-import { DeleteSheet } from '@/components/ui/delete-sheet';
-import { MenuLine } from '@/components/ui/menu-line';
-import { Section } from '@/components/ui/section';
-import { Type } from '@/components/ui/type';
-import { ink, space } from '@/constants/theme';
+import { ListItem } from '@/components/ui/buttons/list-item';
+import { DeleteSheet } from '@/components/ui/layout/delete-sheet';
+import { Section } from '@/components/ui/layout/section';
+import { AppText } from '@/components/ui/text/app-text';
+import { colors, space } from '@/constants/theme';
 import { crashSink } from '@/lib/crash/reports';
 import { deleteAllData } from '@/lib/data/lifecycle';
 import { useProfile, type SettingsChange } from '@/lib/data/profile';
@@ -28,7 +28,7 @@ export function PrivacySettings({ onChange }: PrivacySettingsProps): ReactElemen
     <>
       <Section title="AI disclosure">
         <Disclosure />
-        <MenuLine
+        <ListItem
           title="Allow AI questions"
           detail="While this is off, Ask checks with you first."
           isOn={aiDisclosureAccepted}
@@ -37,17 +37,21 @@ export function PrivacySettings({ onChange }: PrivacySettingsProps): ReactElemen
       </Section>
 
       <Section title="Your data">
-        <Type>
+        <AppText>
           Everything you save lives on this phone only. There is no account and no backup.
-        </Type>
+        </AppText>
         <View style={styles.rows}>
-          <MenuLine
+          <ListItem
             title="Crash reports"
             detail="They hold none of your inputs. This version has nowhere to send them."
             isOn={crashReports}
             onPress={() => onChange({ crashReports: !crashReports })}
           />
-          <MenuLine title="Delete all data" color={ink.error} onPress={() => setConfirming(true)} />
+          <ListItem
+            title="Delete all data"
+            color={colors.error}
+            onPress={() => setConfirming(true)}
+          />
         </View>
       </Section>
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { FieldProblem } from '@/components/ui/field-problem';
-import { Stepper } from '@/components/ui/stepper';
-import { useWrite } from '@/components/ui/use-write';
+import { FieldProblem } from '@/components/ui/fields/field-problem';
+import { Stepper } from '@/components/ui/fields/stepper';
+import { useWrite } from '@/components/ui/hooks/use-write';
 import { isValid, type Entry } from '@/lib/forms/entry';
 import type { Range } from '@/lib/golf/ranges';
 

@@ -1,7 +1,7 @@
 import { failInterruptedConsults, forgetAllConsults, forgetConsult } from './consults';
 import { changeRecord, loadHistory, useHistory } from './history';
 import { closeAllShots, leaveSavedShot } from './open-shots';
-import { onWriteElsewhere } from './other-copies';
+import { onWriteElsewhere } from './other-tabs';
 import { loadProfile } from './profile';
 import type { SavedRecord } from './records';
 import { storage } from './storage';

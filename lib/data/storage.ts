@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { writeLock } from './other-copies';
+import { writeLock } from './other-tabs';
 import { Repository } from './repository';
 
 export const storage = new Repository(AsyncStorage, writeLock);

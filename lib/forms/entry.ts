@@ -1,7 +1,7 @@
+import { withUnit } from '@/lib/format/amounts';
 import { characterCount, type Range } from '@/lib/golf/ranges';
 import { clamp, settle } from '@/lib/golf/rounding';
 import { toShown, toStored, unitOf, type Units } from '@/lib/golf/units';
-import { withUnit } from '@/lib/words/amounts';
 
 import { parseNumber } from './parse-number';
 

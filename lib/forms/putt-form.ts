@@ -1,11 +1,11 @@
 import type { Preferences } from '@/lib/data/profile-schemas';
 import type { PuttReading, Unsaved } from '@/lib/data/records';
+import { amount } from '@/lib/format/amounts';
 import { aimFromSlope, segmentBreak } from '@/lib/golf/green-roll';
 import { pacedFeet, readPutt, type PutterReference, type Side } from '@/lib/golf/putt';
 import { RANGES } from '@/lib/golf/ranges';
 import { sum } from '@/lib/golf/rounding';
 import { evenShare, resplit, WHOLE_PUTT_PCT } from '@/lib/golf/segments';
-import { amount } from '@/lib/words/amounts';
 
 import { isValid, resolveEntries, type Entry, type Outcome } from './entry';
 

@@ -1,7 +1,6 @@
+import { amount, amountParts, elevationWords } from '@/lib/format/amounts';
 import type { ApproachAdvice, ApproachShot } from '@/lib/golf/approach';
 import type { Units } from '@/lib/golf/units';
-
-import { amount, amountParts, elevationWords } from './amounts';
 
 /** "PW 94%", or the carry where there is no club to name. */
 export function approachHeadline(plan: ApproachAdvice, units: Units): string {

@@ -1,4 +1,5 @@
 import type { Advice } from '@/lib/caddy/contract';
+import { amount, amountParts, dotted, elevationWords, signed } from '@/lib/format/amounts';
 import type {
   Lie,
   PinPosition,
@@ -8,8 +9,6 @@ import type {
   WindDirection,
 } from '@/lib/golf/conditions';
 import { toShown, unitOf, type Units } from '@/lib/golf/units';
-
-import { amount, amountParts, dotted, elevationWords, signed } from './amounts';
 
 export const SECTION_TITLES: Record<keyof Advice, string> = {
   setup: 'Setup',

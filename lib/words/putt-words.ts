@@ -1,3 +1,4 @@
+import { amount, dotted, withHalves } from '@/lib/format/amounts';
 import {
   breakAtStimp,
   CUP_WIDTH_IN,
@@ -13,8 +14,6 @@ import {
 } from '@/lib/golf/putt';
 import { roundTo, settle } from '@/lib/golf/rounding';
 import type { Units } from '@/lib/golf/units';
-
-import { amount, dotted, withHalves } from './amounts';
 
 const INSIDE_EDGE_UNDER_IN = 1.75;
 const EDGE_UNDER_IN = 2.625;

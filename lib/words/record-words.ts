@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 
 import type { AiConsult, SavedRecord, Tool } from '@/lib/data/records';
+import { amount, dotted } from '@/lib/format/amounts';
 import type { Units } from '@/lib/golf/units';
 
-import { amount, dotted } from './amounts';
 import { approachHeadline } from './approach-words';
 import { shotSummary } from './caddy-words';
 import { TECHNIQUE_CARDS } from './chip-words';

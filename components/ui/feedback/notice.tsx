@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/text/app-text';
+import { Icon } from '@/components/ui/text/icon';
+import { CORNER, colors, space } from '@/constants/theme';
+
+import { useAnnouncement } from './use-announcement';
+
+const TONES = {
+  error: { icon: 'alert-circle', color: colors.error, backgroundColor: colors.errorWash },
+  info: { icon: 'info', color: colors.pine, backgroundColor: colors.wash },
+} as const;
+
+interface NoticeProps {
+  tone: keyof typeof TONES;
+  /** With none, nothing shows. */
+  text: string | undefined;
+}
+
+export function Notice({ tone, text }: NoticeProps): ReactElement | null {
+  const { icon, color, backgroundColor } = TONES[tone];
+  useAnnouncement(tone === 'error' ? text : undefined);
+  if (!text) return null;
+
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor }]}
+    >
+      <Icon name={icon} color={color} />
+      <AppText variant="small" color={color} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: space.sm, padding: 12, borderRadius: CORNER },
+  text: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { AppText } from '@/components/ui/text/app-text';
+import { Icon } from '@/components/ui/text/icon';
+import { CORNER, colors, space, TOUCH_SIZE } from '@/constants/theme';
+
+import { useAnnouncement } from './use-announcement';
+
+const SHOWN_MS = 1800;
+
+const useToast = create<{ shown: { text: string } | null }>(() => ({ shown: null }));
+
+/** A light tap and a word. Call it only once the write has resolved. */
+export function confirmDone(text: string): void {
+  void impactAsync(ImpactFeedbackStyle.Light);
+  useToast.setState({ shown: { text } });
+}
+
+export function Toast(): ReactElement {
+  const { shown } = useToast();
+  const { top } = useSafeAreaInsets();
+  useAnnouncement(shown?.text);
+
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(() => useToast.setState({ shown: null }), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  return (
+    <View role="status" aria-live="polite" style={[styles.lane, { top }]}>
+      {shown && (
+        <View style={styles.toast}>
+          <Icon name="check" color={colors.card} />
+          <AppText variant="control" color={colors.card} style={styles.text}>
+            {shown.text}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: { position: 'absolute', left: 12, right: 12, pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TOUCH_SIZE + space.xs,
+    marginTop: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: CORNER,
+    backgroundColor: colors.pine,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Tappable } from '@/components/ui/buttons/tappable';
+import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
+import { AppText } from '@/components/ui/text/app-text';
+import { Icon } from '@/components/ui/text/icon';
+import { colors, space } from '@/constants/theme';
+import { directionWord, type Directions } from '@/lib/format/amounts';
+import { isValid, type Entry } from '@/lib/forms/entry';
+
+interface DirectionToggleProps {
+  name: string;
+  value: Entry;
+  directions: Directions;
+  onFlip: (value: number) => void;
+}
+
+/** Says which way a signed value goes, and turns it round at a tap. */
+export function DirectionToggle(props: DirectionToggleProps): ReactElement {
+  const { name, value, directions, onFlip } = props;
+  const sign = isValid(value) ? Math.sign(value) : 0;
+  const word = isValid(value) ? directionWord(sign, directions) : '';
+  const opposite = directionWord(-sign, directions).toLowerCase();
+  const flip = useStableCallback(() => isValid(value) && onFlip(-value));
+
+  return (
+    <Tappable
+      label={sign === 0 ? `${name}: ${word}` : `${name}: ${word}. Switch to ${opposite}`}
+      disabled={sign === 0}
+      style={styles.toggle}
+      onPress={flip}
+    >
+      <AppText variant="link">{word}</AppText>
+      {sign !== 0 && <Icon name="repeat" size={13} color={colors.pine} />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

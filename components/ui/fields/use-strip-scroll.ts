@@ -1,0 +1,88 @@
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { Scroller } from '@/components/ui/layout/field-scroll';
+
+/** With no scrolling for this long after the finger lifts, a fling is over. */
+const REST_MS = 150;
+const STRIDE_STOPS = 4;
+
+interface SlideOptions {
+  /** The distance from one stop to the next. */
+  pitch: number;
+  /** The stop to keep in the middle. Null leaves the strip where it is. */
+  chosen: number | null;
+  /** Called as a finger or its fling carries another stop to the middle. */
+  onSlide: (stop: number) => void;
+}
+
+interface Slide {
+  scroller: Scroller;
+  handlers: ScrollViewProps;
+  /** A stop near the middle. It moves in strides, so that scrolling seldom causes a render. */
+  nearMiddle: number;
+  /** Ends a slide, so that a tap or typing is not overruled by it. */
+  release: () => void;
+}
+
+/** Makes a horizontal ScrollView choose as it is slid, and follow choices made any other way. */
+export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide {
+  const scroller: Scroller = useRef(null);
+  const [nearMiddle, setNearMiddle] = useState(chosen ?? 0);
+  const [isSliding, setSliding] = useState(false);
+  const animated = !useReducedMotion();
+  // Phones cancel the touch once a drag begins, and browsers report no drags, so both are tracked.
+  const grip = useRef({ touch: false, drag: false, fling: false, lastStop: nearMiddle });
+  const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => {
+    if (isSliding || chosen === null) return;
+    // Scrolling forces a layout, so it waits for the frame and lets the answer go first.
+    const frame = requestAnimationFrame(() =>
+      scroller.current?.scrollTo({ x: chosen * pitch, animated }),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [chosen, pitch, isSliding, animated]);
+
+  function release(): void {
+    clearTimeout(restTimer.current);
+    grip.current.fling = false;
+    setSliding(false);
+  }
+
+  function awaitRest(): void {
+    clearTimeout(restTimer.current);
+    if (!grip.current.touch && !grip.current.drag) restTimer.current = setTimeout(release, REST_MS);
+  }
+
+  function setGrip(kind: 'touch' | 'drag', isDown: boolean): void {
+    grip.current[kind] = isDown;
+    awaitRest();
+  }
+
+  const handlers: ScrollViewProps = {
+    scrollEventThrottle: 16,
+    onLayout: () =>
+      scroller.current?.scrollTo({ x: (chosen ?? nearMiddle) * pitch, animated: false }),
+    onTouchMove: () => setGrip('touch', true),
+    onTouchEnd: () => setGrip('touch', false),
+    onTouchCancel: () => setGrip('touch', false),
+    onScrollBeginDrag: () => setGrip('drag', true),
+    onScrollEndDrag: () => setGrip('drag', false),
+    onScroll({ nativeEvent }) {
+      const stop = Math.round(nativeEvent.contentOffset.x / pitch);
+      const { touch, drag, fling, lastStop } = grip.current;
+      grip.current.lastStop = stop;
+      if (Math.abs(stop - nearMiddle) >= STRIDE_STOPS) setNearMiddle(stop);
+      if (!touch && !drag && !fling) return;
+
+      grip.current.fling = true;
+      setSliding(true);
+      awaitRest();
+      if (stop !== lastStop) onSlide(stop);
+    },
+  };
+
+  return { scroller, handlers, nearMiddle, release };
+}

@@ -1,7 +1,0 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
-
-import type { Routes } from '@/constants/routes';
-
-export function useGoTo(): NavigationProp<Routes>['navigate'] {
-  return useNavigation<NavigationProp<Routes>>().navigate;
-}
