@@ -1,11 +1,8 @@
 #!/usr/bin/env node
 import { join } from 'node:path';
 
-import { serveStatic } from '@hono/node-server/serve-static';
-import { compress } from 'hono/compress';
-import { secureHeaders } from 'hono/secure-headers';
-
 import { runServer } from './run';
+import { webFiles } from './web-files';
 
 const USAGE = `Usage: golf-caddy
 
@@ -21,7 +18,5 @@ if (argument) {
 } else {
   // The build puts this file beside the exported web app.
   const root = join(__dirname, 'web');
-  void runServer({
-    extend: (app) => app.get('*', secureHeaders(), compress(), serveStatic({ root })),
-  });
+  void runServer({ extend: (app) => app.route('/', webFiles(root)) });
 }
