@@ -20,7 +20,16 @@ export function completion(choice: object) {
   return (response: ServerResponse) => void response.end(JSON.stringify({ choices: [choice] }));
 }
 
-export const answerWell = completion({ message: { content: JSON.stringify(MODEL_ADVICE) } });
+export function says(content: unknown, finishReason = 'stop') {
+  return completion({ message: { content }, finish_reason: finishReason });
+}
+
+export function fails(status: number, headers = {}) {
+  return (response: ServerResponse) =>
+    void response.writeHead(status, headers).end('upstream secret');
+}
+
+export const answerWell = says(JSON.stringify(MODEL_ADVICE));
 
 /** A Chat Completions server on loopback, which records what it is sent. */
 export async function loopbackModel(respond: (response: ServerResponse) => void = answerWell) {

@@ -6,8 +6,6 @@ import { LIMITS, RANGES } from '@/lib/golf/ranges';
 
 export const CADDY_PATH = '/caddy';
 export const CADDY_SLOW_MESSAGE = 'Caddy is slow, try again';
-/** The most text that one reply holds, over all its sections. */
-const MAX_REPLY_LENGTH = 8000;
 export const MAX_MODEL_NAME_LENGTH = 120;
 export const SECTIONS = ['setup', 'swing', 'club', 'mistake'] as const;
 
@@ -25,16 +23,9 @@ export const questionFields = {
 
 export const questionSchema = v.strictObject(questionFields);
 
-const section = v.pipe(v.string(), v.trim());
-export const adviceSchema = v.object({
-  setup: section,
-  swing: section,
-  club: section,
-  mistake: section,
-});
-
 export type Question = v.InferOutput<typeof questionSchema>;
-export type Advice = v.InferOutput<typeof adviceSchema>;
+/** A section that did not come is empty. */
+export type Advice = Record<(typeof SECTIONS)[number], string>;
 
 export interface Answer extends Advice {
   /** Who answered. Null where the reply did not say. */
@@ -62,15 +53,4 @@ export function questionOf(source: Question): Question {
 
 export function isSameQuestion(a: Question, b: Question): boolean {
   return JSON.stringify(questionOf(a)) === JSON.stringify(questionOf(b));
-}
-
-/** Text that is not the four sections goes whole under Setup. */
-export function asOneBlock(text: string): Advice {
-  return { setup: text.trim(), swing: '', club: '', mistake: '' };
-}
-
-/** Whether there is some advice, and no more than a record has room for. */
-export function isUsable(advice: Advice): boolean {
-  const length = SECTIONS.reduce((total, name) => total + advice[name].length, 0);
-  return length > 0 && length <= MAX_REPLY_LENGTH;
 }

@@ -2,31 +2,32 @@ import * as v from 'valibot';
 
 import { parseJsonAs } from '@/lib/json';
 
-import {
-  adviceSchema,
-  asOneBlock,
-  isUsable,
-  MAX_MODEL_NAME_LENGTH,
-  type Answer,
-  type Failure,
-  type Reply,
-} from './contract';
+import { MAX_MODEL_NAME_LENGTH, type Failure, type Reply } from './contract';
+import { isWebPage, toPlainText } from './plain-text';
+import { readAdvice } from './read-advice';
 
 const MAX_MESSAGE_LENGTH = 300;
 const UNREADABLE: Failure = {
   error: 'bad_reply',
   message: 'The caddy server sent something that the app cannot show. Try again.',
 };
+const CAPTIVE_PORTAL: Failure = {
+  error: 'bad_reply',
+  message:
+    'A web page answered instead of the caddy. Sign in to this Wi-Fi or turn it off, then try again.',
+};
 
-const shortText = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_MESSAGE_LENGTH));
+const shortText = v.pipe(
+  v.string(),
+  v.maxLength(MAX_MESSAGE_LENGTH),
+  v.transform(toPlainText),
+  v.nonEmpty(),
+);
 const failureSchema = v.object({
   error: shortText,
   message: v.fallback(shortText, 'The caddy could not answer. Try again.'),
 });
-const answerSchema = v.object({
-  ...adviceSchema.entries,
-  model: v.fallback(v.nullable(v.pipe(v.string(), v.maxLength(MAX_MODEL_NAME_LENGTH))), null),
-});
+const modelSchema = v.object({ model: v.pipe(v.string(), v.maxLength(MAX_MODEL_NAME_LENGTH)) });
 
 /** Makes a Reply of whatever came back from POST /caddy. */
 export function readReply(body: string, isOk: boolean): Reply {
@@ -34,6 +35,7 @@ export function readReply(body: string, isOk: boolean): Reply {
   if (failure) return failure;
   if (!isOk) return UNREADABLE;
 
-  const answer: Answer = parseJsonAs(answerSchema, body) ?? { ...asOneBlock(body), model: null };
-  return isUsable(answer) ? answer : UNREADABLE;
+  const advice = readAdvice(body);
+  if (!advice) return isWebPage(body) ? CAPTIVE_PORTAL : UNREADABLE;
+  return { ...advice, model: parseJsonAs(modelSchema, body)?.model ?? null };
 }
