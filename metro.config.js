@@ -18,7 +18,10 @@ const caddyServer = process.env.CADDY_DEV_SERVER;
 config.server.enhanceMiddleware = (metro) => (incoming, outgoing, next) => {
   if (!caddyServer || incoming.url !== '/caddy') return metro(incoming, outgoing, next);
 
-  const { method, headers } = incoming;
+  // The caddy server sees only this proxy, so it has to be told who is asking.
+  const { method, socket } = incoming;
+  const hops = [incoming.headers['x-forwarded-for'], socket.remoteAddress ?? 'unknown'];
+  const headers = { ...incoming.headers, 'x-forwarded-for': hops.filter(Boolean).join(', ') };
   const forwarded = request(`${caddyServer}/caddy`, { method, headers }, (reply) => {
     outgoing.writeHead(reply.statusCode, reply.headers);
     pipeline(reply, outgoing, () => {});

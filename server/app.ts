@@ -5,7 +5,8 @@ import { cors } from 'hono/cors';
 import { CADDY_PATH } from '@/lib/caddy/contract';
 import { askRulebook } from '@/lib/caddy/rulebook';
 
-import { CaddyError } from './caddy-error';
+import { CaddyError, callerHungUp } from './caddy-error';
+import { isFromThisMachine } from './caller';
 import { createLimits } from './limits';
 import { askModel } from './model';
 import { readQuestion } from './read-question';
@@ -16,7 +17,7 @@ const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
 /** POST /caddy. `log` gets one line a question, with nothing of the question or its sender. */
 export function createApp(settings: ServerSettings, log: (line: string) => void): Hono {
-  const { model, allowedOrigins } = settings;
+  const { model, allowedOrigins, isLocalOnly } = settings;
   const limits = createLimits(settings);
   const app = new Hono();
 
@@ -25,15 +26,17 @@ export function createApp(settings: ServerSettings, log: (line: string) => void)
   app.use(CADDY_PATH, async (c, next) => {
     const started = performance.now();
     await next();
-    const failure =
-      c.error instanceof CaddyError ? `${c.error.code} ${c.error.hint}` : c.error?.name;
     const took = Math.round(performance.now() - started);
-    log(`${c.req.method} ${CADDY_PATH} ${c.res.status} ${took}ms ${failure ?? ''}`.trim());
+    const cause = c.error ? causeOf(asCaddyError(c.error, c)) : '';
+    log(`${c.req.method} ${CADDY_PATH} ${c.res.status} ${took}ms ${cause}`.trim());
   });
 
   app.use(
     CADDY_PATH,
     async (c, next) => {
+      if (isLocalOnly && !isFromThisMachine(c)) {
+        throw new CaddyError('other_machine', 'see CADDY_ALLOW_NETWORK');
+      }
       if (!isWelcome(c, allowedOrigins)) throw new CaddyError('origin');
       c.header('Cache-Control', 'no-store');
       await next();
@@ -56,15 +59,13 @@ export function createApp(settings: ServerSettings, log: (line: string) => void)
     async (c) => {
       const question = await readQuestion(c);
       if (!model) return c.json(askRulebook(question));
-      await limits.countModelCall(c);
-      return c.json(await askModel(model, question, c.req.raw.signal));
+      const { signal } = c.req.raw;
+      return c.json(await limits.withinDailyCap(c, () => askModel(model, question, signal)));
     },
   );
 
   app.notFound((c) => refuse(c, new CaddyError('not_found')));
-  app.onError((error, c) =>
-    refuse(c, error instanceof CaddyError ? error : new CaddyError('model')),
-  );
+  app.onError((error, c) => refuse(c, asCaddyError(error, c)));
   return app;
 }
 
@@ -76,6 +77,16 @@ function isWelcome(c: Context, allowedOrigins: readonly string[]): boolean {
   const { origin, host = '' } = c.req.header();
   if (origin === undefined || allowedOrigins.includes(origin)) return true;
   return LOOPBACK_HOST.test(host) && origin === `http://${host}`;
+}
+
+/** An upload that stops midway throws from whatever was reading it. */
+function asCaddyError(error: Error, c: Context): CaddyError {
+  if (error instanceof CaddyError) return error;
+  return c.req.raw.signal.aborted ? callerHungUp() : new CaddyError('unexpected', error.name);
+}
+
+function causeOf({ code, hint }: CaddyError): string {
+  return hint ? `${code} (${hint})` : code;
 }
 
 function refuse(c: Context, { code, message, status }: CaddyError): Response {

@@ -1,25 +1,26 @@
-import * as v from 'valibot';
+import { SECTIONS, type Answer, type Question } from '@/lib/caddy/contract';
 
-import {
-  adviceSchema,
-  asOneBlock,
-  isUsable,
-  SECTIONS,
-  type Advice,
-  type Answer,
-  type Question,
-} from '@/lib/caddy/contract';
-import { parseJsonAs } from '@/lib/json';
-
-import { CaddyError } from './caddy-error';
+import { CaddyError, callerHungUp } from './caddy-error';
 import { promptFor } from './prompt';
+import { readCompletion } from './read-completion';
 import type { ModelSettings } from './settings';
 
 /** Two seconds inside the app's own deadline, so the golfer hears why. */
 const DEADLINE_MS = 18_000;
-const MAX_RESPONSE_BYTES = 512 * 1024;
+/** Room for far more thinking than the highest token cap allows. */
+const MAX_RESPONSE_BYTES = 4 * 1024 * 1024;
 const BUSY_STATUSES = [429, 503, 529];
-const CODE_FENCE = /```(?:json)?([^]*?)```/i;
+
+/** A model's own error text can quote the question or the key, so the log names these instead. */
+const SETTINGS_TO_CHECK = [
+  {
+    statuses: [400, 422],
+    names: 'CADDY_TOKEN_FIELD, CADDY_JSON_SCHEMA, CADDY_MAX_TOKENS and CADDY_MODEL',
+  },
+  { statuses: [401, 403], names: 'CADDY_MODEL_KEY' },
+  { statuses: [404], names: 'CADDY_MODEL_URL and CADDY_MODEL' },
+  { statuses: [301, 302, 307, 308, 405], names: 'CADDY_MODEL_URL' },
+];
 
 const RESPONSE_FORMAT = {
   type: 'json_schema',
@@ -35,33 +36,25 @@ const RESPONSE_FORMAT = {
   },
 };
 
-const optionalText = v.nullish(v.string());
-const completionSchema = v.object({
-  choices: v.tuple([
-    v.object({
-      finish_reason: optionalText,
-      message: v.nullish(v.object({ content: optionalText, refusal: optionalText })),
-    }),
-  ]),
-});
-
 /** One Chat Completions call, with no retry. Every failure is a CaddyError. */
 export async function askModel(
   model: ModelSettings,
   question: Question,
   hungUp: AbortSignal,
 ): Promise<Answer> {
+  if (hungUp.aborted) throw callerHungUp();
   const call = new AbortController();
   const deadline = setTimeout(() => call.abort(new CaddyError('timeout')), DEADLINE_MS);
-  const hangUp = (): void => call.abort(new CaddyError('model', '(the caller hung up)'));
+  const hangUp = (): void => call.abort(callerHungUp());
   hungUp.addEventListener('abort', hangUp);
 
   try {
     const body = await readBody(await post(model, question, call.signal));
-    return { ...adviceIn(body), model: model.name };
+    return { ...readCompletion(body), model: model.name };
   } catch (error) {
     const cause: unknown = call.signal.reason ?? error;
-    throw cause instanceof CaddyError ? cause : new CaddyError('model', '(model unreachable)');
+    if (cause instanceof CaddyError) throw cause;
+    throw new CaddyError('outage', 'model unreachable: check CADDY_MODEL_URL');
   } finally {
     clearTimeout(deadline);
     // Lets go of a body that was not read to its end.
@@ -83,41 +76,26 @@ function post(model: ModelSettings, question: Question, signal: AbortSignal): Pr
     body: JSON.stringify({
       model: model.name,
       messages: promptFor(question),
-      response_format: RESPONSE_FORMAT,
+      ...(model.sendsSchema && { response_format: RESPONSE_FORMAT }),
       [model.tokenField]: model.maxTokens,
     }),
   });
 }
 
 async function readBody({ ok, status, body }: Response): Promise<string> {
-  if (!ok || !body) {
-    throw new CaddyError(
-      BUSY_STATUSES.includes(status) ? 'busy' : 'model',
-      `(model said ${status})`,
-    );
-  }
+  if (!ok || !body) throw errorForStatus(status);
   const chunks: Uint8Array[] = [];
   let size = 0;
   for await (const chunk of body) {
     size += chunk.length;
-    if (size > MAX_RESPONSE_BYTES) throw new CaddyError('model', '(response too large)');
+    if (size > MAX_RESPONSE_BYTES) throw new CaddyError('unusable', 'response too large');
     chunks.push(chunk);
   }
   return Buffer.concat(chunks).toString();
 }
 
-function adviceIn(body: string): Advice {
-  const [choice] = parseJsonAs(completionSchema, body)?.choices ?? [];
-  if (!choice) throw new CaddyError('model', '(not a chat completion)');
-  if (choice.message?.refusal || /^(refusal$|content_filter)/.test(choice.finish_reason ?? '')) {
-    throw new CaddyError('refused');
-  }
-
-  const text = choice.message?.content ?? '';
-  const advice =
-    parseJsonAs(adviceSchema, text) ??
-    parseJsonAs(adviceSchema, CODE_FENCE.exec(text)?.[1] ?? '') ??
-    asOneBlock(text);
-  if (!isUsable(advice)) throw new CaddyError('model', '(answer empty or too long)');
-  return advice;
+function errorForStatus(status: number): CaddyError {
+  const suspects = SETTINGS_TO_CHECK.find(({ statuses }) => statuses.includes(status));
+  const hint = `model said ${status}${suspects ? `: check ${suspects.names}` : ''}`;
+  return new CaddyError(BUSY_STATUSES.includes(status) ? 'busy' : 'outage', hint);
 }

@@ -4,10 +4,10 @@ import { RULEBOOK_NAME } from '@/lib/caddy/rulebook';
 
 import { createApp } from './app';
 import { listen } from './listen';
-import { parseEnvironment } from './settings';
+import { parseEnvironment, type Environment } from './settings';
 
 interface RunOptions {
-  environment?: NodeJS.ProcessEnv;
+  environment?: Environment;
   /** Adds routes beside POST /caddy. */
   extend?: (app: Hono) => void;
 }
@@ -20,15 +20,23 @@ export async function runServer({
   environment = process.env,
   extend,
 }: RunOptions = {}): Promise<string> {
+  // With no listener, a write to a log whose reader has gone would end the process.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
+
   try {
     const settings = parseEnvironment(environment);
     const app = createApp(settings, console.log);
     extend?.(app);
-    const { server, url } = await listen(app, settings.host, settings.port);
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close());
+    const { stop, url } = await listen(app, settings.host, settings.port);
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
     console.log(
       `Golf Caddy is listening on ${url}. Answers: ${settings.model?.name ?? RULEBOOK_NAME}.`,
     );
+    if (settings.isLocalOnly) {
+      console.log(
+        'A model key is set, so only this computer can ask. For a phone, set CADDY_ALLOW_NETWORK=on.',
+      );
+    }
     return url;
   } catch (error) {
     console.error(`Golf Caddy cannot start. ${error instanceof Error ? error.message : error}`);

@@ -9,6 +9,7 @@ test('the defaults are loopback, the rulebook and no other origin', () => {
     dailyCap: 2000,
     allowedOrigins: [],
     trustedProxies: 0,
+    isLocalOnly: false,
   });
 });
 
@@ -19,6 +20,8 @@ test.each([
   [{ CADDY_MODEL_URL: 'https://me:secret@model.example' }, 'CADDY_MODEL_URL must be'],
   [{ CADDY_MODEL_KEY: 'secret key' }, 'CADDY_MODEL_KEY must be'],
   [{ CADDY_DAILY_CAP: '2,000' }, 'CADDY_DAILY_CAP must be a whole number'],
+  [{ CADDY_JSON_SCHEMA: 'secret' }, 'CADDY_JSON_SCHEMA must be on or off'],
+  [{ CADDY_ALLOW_NETWORK: 'maybe' }, 'CADDY_ALLOW_NETWORK must be on or off'],
   [{ CADDY_ALLOWED_ORIGINS: '*' }, 'CADDY_ALLOWED_ORIGINS must list origins'],
 ])('%j stops the start, without repeating a secret', (environment, message) => {
   expect(() => parseEnvironment(environment)).toThrow(message);

@@ -2,12 +2,15 @@ import * as v from 'valibot';
 
 import { MAX_MODEL_NAME_LENGTH } from '@/lib/caddy/contract';
 
+export type Environment = Record<string, string | undefined>;
+
 export interface ModelSettings {
   url: string;
   name: string;
   key: string | undefined;
   tokenField: string;
   maxTokens: number;
+  sendsSchema: boolean;
 }
 
 export interface ServerSettings {
@@ -19,6 +22,8 @@ export interface ServerSettings {
   dailyCap: number;
   allowedOrigins: string[];
   trustedProxies: number;
+  /** Keeps the model's key from being spent by other machines. */
+  isLocalOnly: boolean;
 }
 
 const environmentSchema = v.object({
@@ -36,12 +41,15 @@ const environmentSchema = v.object({
       ['max_tokens', 'max_completion_tokens'],
       'must be max_tokens or max_completion_tokens',
     ),
-    'max_tokens',
+    // OpenAI's current models reject the older name. Ollama takes this one, and ignores it.
+    'max_completion_tokens',
   ),
+  CADDY_JSON_SCHEMA: onUnlessOff(),
   CADDY_MAX_TOKENS: wholeNumber(1, 100_000, 2000),
   CADDY_RATE_PER_MINUTE: wholeNumber(1, 1_000_000, 20),
   CADDY_DAILY_CAP: wholeNumber(1, 100_000_000, 2000),
   CADDY_TRUSTED_PROXIES: wholeNumber(0, 10, 0),
+  CADDY_ALLOW_NETWORK: onUnlessOff(),
   CADDY_ALLOWED_ORIGINS: v.pipe(
     v.optional(v.string(), ''),
     v.transform((list) => list.split(/[\s,]+/).filter(Boolean)),
@@ -53,8 +61,22 @@ const environmentSchema = v.object({
   ),
 });
 
+/**
+ * The environment under `npm start`. On its own, the server is out of the network's reach until the
+ * operator sets HOST or adds a proxy. Expo is a proxy that listens to the whole network unasked.
+ */
+export function behindExpo(environment: Environment): Environment {
+  return {
+    ...environment,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    CADDY_TRUSTED_PROXIES: '1',
+    CADDY_ALLOW_NETWORK: environment.CADDY_ALLOW_NETWORK?.trim() || 'off',
+  };
+}
+
 /** Throws with a message that names the setting at fault, and never its value. */
-export function parseEnvironment(environment: Record<string, string | undefined>): ServerSettings {
+export function parseEnvironment(environment: Environment): ServerSettings {
   const given = Object.entries(environment).map(([name, value]) => [
     name,
     value?.trim() || undefined,
@@ -72,7 +94,14 @@ export function parseEnvironment(environment: Record<string, string | undefined>
   const { CADDY_MODEL_URL: url, CADDY_MODEL: name, CADDY_MODEL_KEY: key } = set;
   const model =
     url && name
-      ? { url, name, key, tokenField: set.CADDY_TOKEN_FIELD, maxTokens: set.CADDY_MAX_TOKENS }
+      ? {
+          url,
+          name,
+          key,
+          tokenField: set.CADDY_TOKEN_FIELD,
+          maxTokens: set.CADDY_MAX_TOKENS,
+          sendsSchema: set.CADDY_JSON_SCHEMA,
+        }
       : null;
   if (!model && (url || name || key)) {
     throw new Error(
@@ -88,7 +117,12 @@ export function parseEnvironment(environment: Record<string, string | undefined>
     dailyCap: set.CADDY_DAILY_CAP,
     allowedOrigins: set.CADDY_ALLOWED_ORIGINS,
     trustedProxies: set.CADDY_TRUSTED_PROXIES,
+    isLocalOnly: key !== undefined && !set.CADDY_ALLOW_NETWORK,
   };
+}
+
+function onUnlessOff(): v.GenericSchema<string | undefined, boolean> {
+  return v.pipe(v.optional(v.string(), 'on'), v.parseBoolean(undefined, 'must be on or off'));
 }
 
 function wholeNumber(
