@@ -101,3 +101,13 @@ test('an answer that cannot be stored still shows', async () => {
   expect(await outcome).toBe('failed');
   expect(useConsults.getState().c).toMatchObject(STAND_IN_ANSWER);
 });
+
+test('a reply never lands on a later attempt, made in another tab', async () => {
+  await askSlowly();
+  const [{ attemptId }] = await storedRecords();
+  for (const [key, page] of deviceStore.values) {
+    deviceStore.values.set(key, page.replace(attemptId, 'other-tab'));
+  }
+  await pass(5000);
+  expect(await storedRecords()).toMatchObject([{ status: 'pending', setup: null }]);
+});

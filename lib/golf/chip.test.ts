@@ -10,6 +10,7 @@ test.each([
   [10, 0, -1, 0, 'SW', 'high_flight', false],
   [5, 30, 0, 6, '6-iron', 'bump_and_run', false],
   [5, 5, 0, 1, 'GW', 'standard', false],
+  [5, 15, 0, 3, '9-iron', 'standard', false],
 ])(
   'carry %d, roll %d, slope %d is ratio %d: %s',
   (carryYd, rollYd, slopePct, ratio, club, technique, outsideRule) => {

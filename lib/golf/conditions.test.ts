@@ -9,6 +9,7 @@ test.each([
   [{ windMph: 10, windDir: 'tail' }, 190, 0],
   [{ windMph: 10, windDir: 'right' }, 200, 10],
   [{ windMph: 10, windDir: 'head_left' }, 214, -7],
+  [{ terrain: 'uphill' }, 210, 0],
   [{ lie: 'flyer', terrain: 'downhill', elevationYd: -10 }, 166, 0],
   [{ lie: 'deep_rough', terrain: 'ball_below_feet' }, 236, 0],
 ])('200 yd with %j plays %d, aimed %d off', (change, playsLikeYd, aimOffYd) => {
