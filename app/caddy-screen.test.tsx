@@ -50,9 +50,11 @@ test('an error shows its message, and Retry reuses the record', async () => {
   await tap('Ask', 'Accept and ask');
   await screen.findByText('The stand-in reports refused.');
 
-  answerWith({ plainText: 'Just <b>hit</b> it.' });
+  answerWith({ plainText: 'Just hit it & keep it <low>.' });
   await tap('Retry');
-  expect(await screen.findByTestId('advice-setup')).toHaveTextContent('SetupJust <b>hit</b> it.');
+  expect(await screen.findByTestId('advice-setup')).toHaveTextContent(
+    'SetupJust hit it & keep it <low>.',
+  );
   expect(screen.queryByText('Swing')).toBeNull();
   expect(await storedRecords()).toMatchObject([{ status: 'answered' }]);
 });

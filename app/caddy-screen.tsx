@@ -1,9 +1,79 @@
 import type { ReactElement } from 'react';
 
-import { AiCaddy } from '@/components/caddy/ai-caddy';
-import { useOpenShots } from '@/lib/data/open-shots';
+import { AskButton } from '@/components/caddy/ask-button';
+import { CaddyFields } from '@/components/caddy/caddy-fields';
+import { ConsultPage } from '@/components/caddy/consult-page';
+import { ConsultPrompt } from '@/components/caddy/consult-prompt';
+import { SHOT_NUMBERS_HEIGHT, ShotNumbers } from '@/components/caddy/shot-numbers';
+import { useAsking } from '@/components/caddy/use-asking';
+import { useSaveSheet } from '@/components/shot/save-sheet';
+import { ToolPage } from '@/components/shot/tool-page';
+import { Button } from '@/components/ui/buttons/button';
+import { NoAnswer } from '@/components/ui/feedback/no-answer';
+import { Covered } from '@/components/ui/layout/covered';
+import { CADDY_FORM } from '@/lib/forms/caddy-form';
+import { useShot } from '@/lib/shot/use-shot';
+
+const LOSES_ANSWER = 'The saved answer was given for the shot as it was. Updating drops it.';
 
 export function CaddyScreen(): ReactElement {
-  const { opening, ...shot } = useOpenShots((shots) => shots.caddy);
-  return <AiCaddy key={opening} {...shot} />;
+  const shot = useShot(CADDY_FORM);
+  const { values, record, isChanged, change, send } = shot;
+  const { value: consult, problem } = shot.outcome;
+  const asking = useAsking(shot);
+  const { sheet, openSheet } = useSaveSheet(
+    shot,
+    isChanged && record?.setup !== null ? LOSES_ANSWER : undefined,
+  );
+  const isSaved = record !== null && !shot.isReopened;
+  const action = record ? 'Update' : 'Save';
+
+  const resultPage =
+    shot.showsResult && record && consult && consult.status !== 'draft' ? (
+      <ConsultPage consult={{ ...record, ...consult }} shot={shot} asking={asking} />
+    ) : null;
+
+  return (
+    <>
+      <Covered by={resultPage}>
+        <ToolPage
+          shot={shot}
+          title="AI Caddy"
+          accessory={
+            <Button look="compact" label="New shot" onPress={() => send({ type: 'next' })} />
+          }
+          pinned={
+            consult ? (
+              <ShotNumbers shot={consult} bagClub={consult.bagClub} />
+            ) : (
+              <NoAnswer problem={problem} height={SHOT_NUMBERS_HEIGHT} />
+            )
+          }
+          problem={asking.problem}
+          actions={
+            <>
+              <Button
+                look="secondary"
+                label={isSaved ? 'Saved' : action}
+                disabled={!consult || isSaved}
+                onPress={record ? openSheet : asking.save}
+              />
+              {consult?.status === 'answered' ? (
+                <Button
+                  label="Show answer"
+                  onPress={() => send({ type: 'show', showsResult: true })}
+                />
+              ) : (
+                <AskButton label="Ask" disabled={!consult} onPress={asking.ask} />
+              )}
+            </>
+          }
+        >
+          <CaddyFields values={values} change={change} />
+        </ToolPage>
+      </Covered>
+      <ConsultPrompt asking={asking} />
+      {sheet}
+    </>
+  );
 }

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { ClubsSection } from '@/components/calibration/clubs-section';
 import { PutterSection } from '@/components/calibration/putter-section';
 import { StoredStepper } from '@/components/settings/stored-stepper';
+import { useGoBack } from '@/components/ui/hooks/use-navigate';
 import { Page } from '@/components/ui/layout/page';
 import { Section } from '@/components/ui/layout/section';
 import { AppText } from '@/components/ui/text/app-text';
 import type { Routes } from '@/constants/routes';
-import { useOpenShots } from '@/lib/data/open-shots';
+import { useEraseCount } from '@/lib/data/app-data';
 import { changeSettings, useProfile } from '@/lib/data/profile';
 import { RANGES } from '@/lib/golf/ranges';
 
@@ -16,11 +17,12 @@ export function CalibrationScreen({
   route,
 }: BottomTabScreenProps<Routes, 'Calibration'>): ReactElement {
   const { settings, putter } = useProfile();
-  const era = useOpenShots((shots) => shots.era);
+  const eraseCount = useEraseCount();
+  const goBack = useGoBack();
   const clubsFirst = route.params?.clubsFirst ?? false;
 
   return (
-    <Page key={era} title="Calibration" hasBack>
+    <Page key={eraseCount} title="Calibration" onBack={goBack}>
       {clubsFirst && <ClubsSection />}
       <Section title="Pacing">
         <AppText variant="small">Walk ten ordinary steps, measure them and divide by ten.</AppText>

@@ -9,9 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { TapShield } from '@/components/ui/buttons/tap-shield';
 import { Toast } from '@/components/ui/feedback/toast';
-import { COLUMN_WIDTH, colors, serif } from '@/constants/theme';
-import { openData } from '@/lib/data/lifecycle';
+import { colors, COLUMN_WIDTH, serif } from '@/constants/theme';
+import { openData } from '@/lib/data/app-data';
 
 import { Navigator } from './navigator';
 import { RecoveryBoundary } from './recovery-boundary';
@@ -43,6 +44,7 @@ export function GolfCaddy(): ReactElement | null {
           </RecoveryBoundary>
         </View>
       </SafeAreaProvider>
+      <TapShield />
       <StatusBar style="dark" />
     </GestureHandlerRootView>
   );

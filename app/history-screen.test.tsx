@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { saveRecord } from '@/lib/data/history';
+import { saveRecord } from '@/lib/data/record-store';
 import { deviceStore } from '@/test-support/fake-store';
 import { freshInstall, storedRecords } from '@/test-support/fresh-data';
 import { sampleRecord } from '@/test-support/samples';
-import { choose, launch, tap, type } from '@/test-support/screen';
+import { choose, launch, relaunch, tap, type } from '@/test-support/screen';
 
 const rows = () => screen.queryAllByTestId('history-row');
 
@@ -22,7 +22,7 @@ test('a screen reader deletes a row by its action, after a confirmation', async 
   expect(await storedRecords()).toHaveLength(4);
 
   await tap('Delete');
-  await screen.findByText('No saved reads yet');
+  await screen.findByText('Nothing saved from Chip');
   expect((await storedRecords()).map(({ kind }) => kind)).toEqual(['caddy', 'approach', 'putt']);
 });
 
@@ -34,11 +34,17 @@ test('a reopened chip keeps its saved club until the shot is edited', async () =
   expect(screen.getByTestId('answer')).toHaveTextContent(/8-ironBump and run/);
 });
 
-test('what cannot be read is reported beside the rest', async () => {
+test('what cannot be read is named beside the rest, until it is dismissed', async () => {
   deviceStore.values.set('golf-caddy/chipPlans/63', '{oops');
   await tap('History');
-  await screen.findByText(/^1 stored item could not be read/);
+  await screen.findByText(/^Could not read some saved chips:/);
   expect(rows()).toHaveLength(4);
+
+  await tap('Dismiss');
+  await relaunch();
+  await tap('History');
+  await waitFor(() => expect(rows()).toHaveLength(4));
+  expect(screen.queryByText(/^Could not read/)).toBeNull();
 });
 
 test('Delete all data empties the store and the list', async () => {
@@ -49,4 +55,11 @@ test('Delete all data empties the store and the list', async () => {
   await tap('Back', 'History');
   await screen.findByText('No saved reads yet');
   expect(deviceStore.values.size).toBe(0);
+});
+
+test('a row tells shots apart by their slope', async () => {
+  await tap('History');
+  expect(await screen.findByLabelText(/^Chip .* 2% downhill/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Putt .* 3% downhill/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Approach .* 1% downhill/)).toBeOnTheScreen();
 });

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ToolTile } from '@/components/home/tool-tile';
-import { UnreadableNotice } from '@/components/records/unreadable-notice';
+import { UnreadableNotice } from '@/components/settings/unreadable-notice';
 import { Button } from '@/components/ui/buttons/button';
 import { Tappable } from '@/components/ui/buttons/tappable';
 import { useNavigate } from '@/components/ui/hooks/use-navigate';
 import { Page } from '@/components/ui/layout/page';
 import { AppText } from '@/components/ui/text/app-text';
 import { Icon } from '@/components/ui/text/icon';
-import { CORNER, colors, space } from '@/constants/theme';
+import { colors, CORNER, space } from '@/constants/theme';
 import { useProfile } from '@/lib/data/profile';
 import { TOOLS } from '@/lib/data/records';
 
@@ -40,7 +40,7 @@ export function HomeScreen(): ReactElement {
         </>
       }
     >
-      <UnreadableNotice count={unreadable} />
+      <UnreadableNotice unreadable={unreadable} />
       {!isCalibrated && (
         <Tappable label={SET_UP} style={styles.prompt} onPress={() => navigate('Settings')}>
           <AppText variant="control" color={colors.pine} style={styles.promptText}>

@@ -1,9 +1,89 @@
 import type { ReactElement } from 'react';
 
-import { PuttCalculator } from '@/components/putt/putt-calculator';
-import { useOpenShots } from '@/lib/data/open-shots';
+import { StimpButton } from '@/components/green-speed/stimp-button';
+import { FullRead } from '@/components/putt/full-read';
+import { PuttFields } from '@/components/putt/putt-fields';
+import { PuttGlance } from '@/components/putt/putt-glance';
+import { SaveButton } from '@/components/shot/save-button';
+import { ToolPage } from '@/components/shot/tool-page';
+import { Button } from '@/components/ui/buttons/button';
+import { useBackAction } from '@/components/ui/hooks/use-back-action';
+import { useWrite } from '@/components/ui/hooks/use-write';
+import { Covered } from '@/components/ui/layout/covered';
+import { changeSettings, useProfile } from '@/lib/data/profile';
+import { useTodayStimp } from '@/lib/data/today-stimp';
+import { evaluatePutt, PUTT_FORM, savedPutt, type PuttValues } from '@/lib/forms/putt-form';
+import { useShot } from '@/lib/shot/use-shot';
 
 export function PuttScreen(): ReactElement {
-  const { opening, ...shot } = useOpenShots((shots) => shots.putt);
-  return <PuttCalculator key={opening} {...shot} />;
+  const { settings, putter } = useProfile();
+  const shot = useShot(PUTT_FORM);
+  const { values, outcome: reading, change, send } = shot;
+  const todayStimp = useTodayStimp();
+  const stimp = values.stimp ?? todayStimp;
+  const asSaved = shot.isChanged ? null : shot.record;
+  const { foundBreaks } = asSaved
+    ? savedPutt(asSaved)
+    : evaluatePutt({ ...values, stimp }, settings, putter);
+  const { attempt, problem } = useWrite();
+
+  const fullRead = shot.showsResult ? reading.value : undefined;
+  const adjust = (): void => send({ type: 'show', showsResult: false });
+  useBackAction(fullRead && !shot.isReopened ? adjust : null);
+
+  function chooseBreakEntry(breakEntry: PuttValues['breakEntry']): void {
+    change({ breakEntry });
+    void attempt(() => changeSettings({ breakEntry }));
+  }
+
+  const nextPutt = (
+    <Button look="secondary" label="Next putt" onPress={() => send({ type: 'next' })} />
+  );
+
+  const readPage = fullRead && (
+    <ToolPage
+      shot={shot}
+      title="Your read"
+      accessory={<Button look="compact" icon="sliders" label="Adjust" onPress={adjust} />}
+      actions={
+        <>
+          {nextPutt}
+          <SaveButton shot={shot} />
+        </>
+      }
+    >
+      <FullRead putt={fullRead} />
+    </ToolPage>
+  );
+
+  return (
+    <Covered by={readPage}>
+      <ToolPage
+        shot={shot}
+        title="Putt"
+        accessory={<StimpButton own={values.stimp} change={change} />}
+        pinned={<PuttGlance reading={reading} />}
+        problem={problem}
+        actions={
+          <>
+            {nextPutt}
+            <Button
+              label="Calculate"
+              disabled={!reading.value}
+              onPress={() => send({ type: 'show', showsResult: true })}
+            />
+          </>
+        }
+      >
+        <PuttFields
+          values={values}
+          stimp={stimp}
+          stepLengthFt={(reading.value ?? settings).stepLengthFt}
+          foundBreaks={foundBreaks}
+          change={change}
+          onBreakEntry={chooseBreakEntry}
+        />
+      </ToolPage>
+    </Covered>
+  );
 }

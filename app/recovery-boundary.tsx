@@ -6,7 +6,6 @@ import { Row } from '@/components/ui/layout/row';
 import { AppText } from '@/components/ui/text/app-text';
 import { space } from '@/constants/theme';
 import { reportCrash } from '@/lib/crash/reports';
-import { closeAllShots } from '@/lib/data/open-shots';
 
 interface BoundaryState {
   hasFailed: boolean;
@@ -25,7 +24,6 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, Boundar
   }
 
   private readonly restart = (): void => {
-    closeAllShots();
     this.setState({ hasFailed: false });
   };
 

@@ -5,12 +5,12 @@ import { StoredStepper } from '@/components/settings/stored-stepper';
 import { ListItem } from '@/components/ui/buttons/list-item';
 import { Segmented } from '@/components/ui/buttons/segmented';
 import { Labeled } from '@/components/ui/fields/labeled';
-import { useNavigate } from '@/components/ui/hooks/use-navigate';
+import { useGoBack, useNavigate } from '@/components/ui/hooks/use-navigate';
 import { useWrite } from '@/components/ui/hooks/use-write';
 import { Page } from '@/components/ui/layout/page';
 import { Section } from '@/components/ui/layout/section';
 import { AppText } from '@/components/ui/text/app-text';
-import { setTodayStimp, useOpenShots } from '@/lib/data/open-shots';
+import { useEraseCount } from '@/lib/data/app-data';
 import { changeSettings, useProfile, type SettingsChange } from '@/lib/data/profile';
 import { RANGES } from '@/lib/golf/ranges';
 
@@ -26,18 +26,14 @@ const UNIT_CHOICES = [
 
 export function SettingsScreen(): ReactElement {
   const settings = useProfile((profile) => profile.settings);
-  const era = useOpenShots((shots) => shots.era);
+  const eraseCount = useEraseCount();
+  const goBack = useGoBack();
   const { attempt, problem } = useWrite();
   const navigate = useNavigate();
   const change = (patch: SettingsChange): void => void attempt(() => changeSettings(patch));
 
-  async function storeStimp(defaultStimp: number): Promise<void> {
-    await changeSettings({ defaultStimp });
-    setTodayStimp(null);
-  }
-
   return (
-    <Page title="Settings" hasBack problem={problem}>
+    <Page title="Settings" onBack={goBack} problem={problem}>
       <ListItem
         title="Calibration"
         detail="Step length, putter and club distances"
@@ -60,11 +56,11 @@ export function SettingsScreen(): ReactElement {
         />
       </Labeled>
       <StoredStepper
-        key={era}
+        key={eraseCount}
         label="Default stimp"
         range={RANGES.stimp}
         stored={settings.defaultStimp}
-        onStore={storeStimp}
+        onStore={(defaultStimp) => changeSettings({ defaultStimp })}
       />
       <PrivacySettings onChange={change} />
       <Section title="Rules of Golf">

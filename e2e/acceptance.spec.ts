@@ -1,4 +1,4 @@
-import { standInCaddy, STAND_IN_ANSWER } from '@/lib/caddy/stand-in';
+import { STAND_IN_ANSWER, standInCaddy } from '@/lib/caddy/stand-in';
 
 import { expect, test } from './fixtures';
 import { centerOf } from './golfer';
@@ -102,8 +102,7 @@ test('11. AI answer', async ({ golfer, page }) => {
   await golfer.open('AI Caddy');
   await golfer.choose('Lie', 'Rough');
   await golfer.askFirstTime();
-  await golfer.tap('Save');
-  expect(await golfer.storedRows('aiConsults')).toMatchObject([{ status: 'answered' }]);
+  await expect.poll(() => golfer.storedRows('aiConsults')).toMatchObject([{ status: 'answered' }]);
 
   await golfer.relaunch();
   await golfer.open('History');

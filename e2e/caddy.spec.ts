@@ -3,6 +3,7 @@ import { loopbackModel, MODEL_ADVICE } from '@/test-support/loopback-model';
 import { AWKWARD_TEXT, QUESTION } from '@/test-support/samples';
 
 import { expect, test } from './fixtures';
+import { writeStore } from './store';
 
 test('exactly eight fields go through the real server to a model', async ({
   golfer,
@@ -61,7 +62,7 @@ test('a question left pending by a killed app is failed at launch', async ({ gol
   const pending = await golfer.stored();
 
   await golfer.relaunch();
-  await page.evaluate((values) => Object.assign(localStorage, values) && null, pending);
+  await writeStore(page, pending);
   await golfer.relaunch();
   await expect
     .poll(() => golfer.storedRows('aiConsults'))
@@ -78,8 +79,9 @@ test('replacing a reopened consult’s shot drops its answer, after a question',
   await golfer.rows.tap();
   await golfer.tap('Edit shot');
   await golfer.choose('Lie', 'Tee');
-  await golfer.tap('Save');
-  await golfer.finishSheet('Replace');
+  await golfer.tap('Update');
+  await expect(golfer.view).toContainText('Updating drops it');
+  await golfer.finishSheet('Update');
   await expect
     .poll(() => golfer.storedRows('aiConsults'))
     .toMatchObject([{ lie: 'tee', status: 'draft', setup: null }]);

@@ -1,11 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { readStore } from './store';
+
 export interface Point {
   x: number;
   y: number;
 }
 
 type Tab = 'Home' | 'Putt' | 'Chip' | 'Approach' | 'AI Caddy';
+
+const SAVE = /^(Save|Update)$/;
 
 /** Uses the web build as a golfer would, by the names that a screen reader gives. */
 export class Golfer {
@@ -112,9 +116,9 @@ export class Golfer {
   }
 
   async save(note?: string): Promise<void> {
-    await this.tap('Save');
+    await this.tap(SAVE);
     if (note !== undefined) await this.type({ Note: note });
-    await this.finishSheet('Save');
+    await this.finishSheet(SAVE);
   }
 
   async askFirstTime(): Promise<void> {
@@ -122,7 +126,7 @@ export class Golfer {
     await this.finishSheet('Accept and ask');
   }
 
-  async finishSheet(button: string): Promise<void> {
+  async finishSheet(button: string | RegExp): Promise<void> {
     await this.tap(button);
     await this.page.locator('[aria-modal=true]').waitFor({ state: 'detached' });
   }
@@ -139,9 +143,21 @@ export class Golfer {
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
-  /** Every key and value in the app's storage. */
+  /** Two touches on one spot, a tenth of a second apart. */
+  async doubleTap(name: string | RegExp): Promise<void> {
+    await this.page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+    const { x, y } = await centerOf(this.button(name));
+    // The page's clock stands still, so that a busy machine does not stretch the gap.
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 5000);
+    await this.page.touchscreen.tap(x, y);
+    await this.page.waitForTimeout(300);
+    await this.page.clock.runFor(100);
+    await this.page.touchscreen.tap(x, y);
+    await this.page.clock.resume();
+  }
+
   stored(): Promise<Record<string, string>> {
-    return this.page.evaluate(() => ({ ...localStorage }));
+    return readStore(this.page);
   }
 
   async storedRows(table: string): Promise<Record<string, unknown>[]> {

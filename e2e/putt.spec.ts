@@ -148,3 +148,11 @@ test('a double tap on Save makes one record', async ({ golfer }) => {
   await expect(golfer.button('Saved')).toBeDisabled();
   expect(await golfer.storedRows('puttReadings')).toHaveLength(1);
 });
+
+test('a double tap on Remove takes one segment', async ({ golfer }) => {
+  await golfer.open('Putt');
+  await golfer.tap('Add segment');
+  await golfer.tap('Add segment');
+  await golfer.doubleTap('Remove segment 1');
+  await expect(golfer.field('Segment 2 length')).toHaveValue('50');
+});

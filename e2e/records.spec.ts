@@ -2,6 +2,7 @@ import { AWKWARD_TEXT, samplePages } from '@/test-support/samples';
 
 import { expect, test } from './fixtures';
 import { Golfer } from './golfer';
+import { writeStore } from './store';
 
 const CALCULATORS = [
   { tool: 'Putt', table: 'puttReadings', field: 'Break' },
@@ -19,7 +20,8 @@ for (const { tool, table, field } of CALCULATORS) {
       const save = async (note) => {
         if (tool === 'AI Caddy') await golfer.type({ Notes: note });
         if (tool === 'Putt') await golfer.tap('Calculate');
-        await (tool === 'AI Caddy' ? golfer.tap('Save') : golfer.save(note));
+        const isNewDraft = tool === 'AI Caddy' && note === AWKWARD_TEXT;
+        await (isNewDraft ? golfer.tap('Save') : golfer.save(note));
         await expect
           .poll(async () => JSON.stringify(await golfer.storedRows(table)))
           .toContain(JSON.stringify(note));
@@ -95,28 +97,6 @@ test('two tabs keep each other’s saves, and see them', async ({ golfer, contex
   ]);
 });
 
-test('a full store refuses the save and keeps the form', async ({ golfer, page }) => {
-  await page.evaluate(() => {
-    for (let size = 4_000_000, n = 0; size >= 1; n++) {
-      try {
-        localStorage.setItem(`filler${n}`, 'x'.repeat(size));
-      } catch {
-        size = Math.floor(size / 2);
-      }
-    }
-  });
-  await golfer.open('Chip');
-  await golfer.tap('Save');
-  await golfer.type({ Note: 'Keep me' });
-  await golfer.tap('Save');
-  await expect(golfer.view).toContainText('Storage is full');
-  await expect(golfer.field('Note')).toHaveValue('Keep me');
-
-  await page.evaluate(() => localStorage.clear());
-  await golfer.finishSheet('Save');
-  expect(await golfer.storedRows('chipPlans')).toMatchObject([{ note: 'Keep me' }]);
-});
-
 test('Delete all data clears every key, the consent and the open forms', async ({ golfer }) => {
   await golfer.setUp();
   await golfer.type({ Backstroke: 30 });
@@ -143,7 +123,7 @@ test('a long History mounts a screenful of rows, also after it has been out of s
   golfer,
   page,
 }) => {
-  await page.evaluate((pages) => void Object.assign(localStorage, pages), samplePages(600));
+  await writeStore(page, samplePages(600));
   await golfer.open('History');
   await golfer.rows.first().waitFor();
   await golfer.open('Chip');

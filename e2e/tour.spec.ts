@@ -1,8 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { tour } from '@/e2e/tour/whole';
+
 import { expect, test } from './fixtures';
 import { enlargeType } from './large-type';
-import { tour } from './tour';
 
 test.describe.configure({ timeout: 300_000 });
 

@@ -5,7 +5,8 @@ import type { Browser } from '@playwright/test';
 import { colors } from '@/constants/theme';
 import { Golfer } from '@/e2e/golfer';
 import { enlargeType } from '@/e2e/large-type';
-import { tour } from '@/e2e/tour';
+import { emulatePhone } from '@/e2e/phone';
+import { tour, TOURS } from '@/e2e/tour/whole';
 
 import { withBrowser } from './with-browser';
 
@@ -17,12 +18,14 @@ const PHONES = [
   { width: 320, height: 568, typeScale: 2 },
 ];
 const IN_THE_README = ['putt', 'putt-read', 'approach-uphill', 'caddy-form', 'caddy-answer'];
+/** `npm run screenshots -- putt` takes one tour, on a phone that is already calibrated. */
+const ONLY = TOURS[process.argv[2] ?? ''];
 const GLIDE_AND_SCROLL_MS = 600;
 
 /** Pictures every scene of the tour on each phone, and lays a few side by side for the README. */
 async function takeScreenshots(browser: Browser, url: string): Promise<void> {
   await Promise.all(PHONES.map((phone) => pictureTour(browser, url, phone)));
-  await layOut(browser);
+  if (!ONLY) await layOut(browser);
 }
 
 async function pictureTour(
@@ -37,12 +40,14 @@ async function pictureTour(
     hasTouch: true,
     isMobile: true,
   });
+  await emulatePhone(page, viewport.width, viewport.height);
   if (typeScale > 1) await enlargeType(page, typeScale);
   const golfer = new Golfer(page);
   await golfer.launch(url);
+  if (ONLY) await golfer.setUp();
 
   const folder = `${FOLDER}/${viewport.width}x${viewport.height}${typeScale > 1 ? '-large-type' : ''}`;
-  await tour(golfer, async (scene) => {
+  await (ONLY ?? tour)(golfer, async (scene) => {
     await page.getByRole('status').getByText(/./).first().waitFor({ state: 'detached' });
     await page.waitForTimeout(GLIDE_AND_SCROLL_MS);
     await page.screenshot({ path: `${folder}/${scene}.png` });

@@ -1,15 +1,16 @@
-import { forgetAllConsults } from '@/lib/data/consults';
-import { readHistory, useHistory } from '@/lib/data/history';
-import { closeAllShots } from '@/lib/data/open-shots';
 import { useProfile } from '@/lib/data/profile';
+import { newestFirst, useRecords } from '@/lib/data/record-store';
+import { TOOLS, type SavedRecord } from '@/lib/data/records';
+import { storage } from '@/lib/data/storage';
+import { TABLES } from '@/lib/data/tables';
+import { useShotRequests } from '@/lib/shot/requests';
 
 import { deviceStore } from './fake-store';
 
 /** Forgets all that the app holds in memory, as killing it does. */
 export function killApp() {
-  forgetAllConsults();
-  closeAllShots();
-  useHistory.setState(useHistory.getInitialState());
+  useShotRequests.setState({}, true);
+  useRecords.setState(useRecords.getInitialState());
   useProfile.setState(useProfile.getInitialState());
 }
 
@@ -19,5 +20,6 @@ export function freshInstall() {
 }
 
 export async function storedRecords() {
-  return (await readHistory()).records!;
+  const tables = await Promise.all(TOOLS.map((tool) => storage.load<SavedRecord>(TABLES[tool])));
+  return newestFirst(tables.flatMap(({ rows }) => rows));
 }

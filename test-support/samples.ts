@@ -1,11 +1,13 @@
 import type { Question } from '@/lib/caddy/contract';
 import { encodePage, pageKey } from '@/lib/data/pages';
-import { FIRST_RUN_SETTINGS } from '@/lib/data/profile-schemas';
-import type { SavedRecord } from '@/lib/data/records';
+import type { SavedRecord, Tool } from '@/lib/data/records';
+import { FIRST_RUN_SETTINGS } from '@/lib/data/schemas/settings';
 import { TABLES } from '@/lib/data/tables';
-import { evaluateApproach } from '@/lib/forms/approach-form';
-import { evaluateChip } from '@/lib/forms/chip-form';
-import { evaluatePutt, newPuttValues } from '@/lib/forms/putt-form';
+import { APPROACH_FORM } from '@/lib/forms/approach-form';
+import { CADDY_FORM } from '@/lib/forms/caddy-form';
+import { CHIP_FORM } from '@/lib/forms/chip-form';
+import { PUTT_FORM } from '@/lib/forms/putt-form';
+import type { FormContext, ToolForm } from '@/lib/forms/tool-form';
 import type { Club } from '@/lib/golf/bag';
 
 export const QUESTION: Question = {
@@ -33,6 +35,21 @@ export function bagOf(carries: Record<string, number>): Club[] {
 
 export const BAG = bagOf({ SW: 80, PW: 115, '9i': 130, '7i': 150, '6i': 160 });
 
+export const CONTEXT: FormContext = {
+  settings: FIRST_RUN_SETTINGS,
+  putter: null,
+  clubs: BAG,
+  todayStimp: 10,
+};
+
+/** What a tool makes of its blank form with these values set. */
+export function evaluated<T extends Tool, Values>(
+  form: ToolForm<T, Values>,
+  values: Partial<Values>,
+) {
+  return form.evaluate({ ...form.blank(CONTEXT), ...values }, CONTEXT).value!;
+}
+
 /** The nth of an endless, varied run of valid records, a minute apart, cycling through the tools. */
 export function sampleRecord(n: number): SavedRecord {
   const at = new Date(Date.UTC(2026, 0, 1, 0, n)).toISOString();
@@ -41,32 +58,25 @@ export function sampleRecord(n: number): SavedRecord {
   const slopePct = (n % 7) - 3;
 
   if (n % 4 === 0) {
-    const values = newPuttValues('length');
-    const segments = values.segments.map((segment) => ({ ...segment, breakIn: n % 30 }));
-    const putt = { ...values, steps: 1 + (n % 39), slopePct, stimp: 10, segments };
-    return { ...evaluatePutt(putt, FIRST_RUN_SETTINGS, null).reading.value!, ...stamp, note };
+    const segments = PUTT_FORM.blank(CONTEXT).segments.map((each) => ({
+      ...each,
+      breakIn: n % 30,
+    }));
+    return { ...evaluated(PUTT_FORM, { steps: 1 + (n % 39), slopePct, segments }), ...stamp, note };
   }
   if (n % 4 === 1) {
     const chip = { carryYd: 2 + (n % 15), rollYd: n % 40, slopePct };
-    return { ...evaluateChip(chip, BAG).value!, ...stamp, note };
+    return { ...evaluated(CHIP_FORM, chip), ...stamp, note };
   }
   if (n % 4 === 2) {
-    const shot = {
-      frontYd: 60 + (n % 90),
-      pinYd: 75 + (n % 90),
-      elevationYd: 0,
-      slopePct,
-      stimp: 10,
-    };
-    return { ...evaluateApproach(shot, BAG).value!, ...stamp, note };
+    const shot = { frontYd: 60 + (n % 90), pinYd: 75 + (n % 90), slopePct };
+    return { ...evaluated(APPROACH_FORM, shot), ...stamp, note };
   }
   const advice = 'Grip down an inch, stand tall and aim at the high side of the slope. '.repeat(2);
   return {
+    ...evaluated(CADDY_FORM, QUESTION),
     ...stamp,
-    ...QUESTION,
-    kind: 'caddy',
-    notes: note,
-    bagClub: { name: '6i', powerPct: 100, shortByYd: 13 },
+    note,
     status: 'answered',
     attemptId: `attempt-${n}`,
     ...{ setup: advice, swing: advice, club: advice, mistake: advice },

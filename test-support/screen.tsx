@@ -49,6 +49,14 @@ export async function type(fields: Record<string, string | number>) {
   }
 }
 
+/** Types a key at a time, and stays in the field. */
+export async function typeKeys(label: string, text: string) {
+  for (let length = 1; length <= text.length; length++) {
+    await fireEvent.changeText(field(label), text.slice(0, length));
+    await act(() => new Promise(setImmediate));
+  }
+}
+
 /** Presses, and lets the reads, writes and tab switch that the press began run to their end. */
 async function press(target: Parameters<typeof fireEvent.press>[0]) {
   await act(async () => {

@@ -18,6 +18,7 @@ import { amountParts, dotted } from '@/lib/format/amounts';
 import type { Outcome } from '@/lib/forms/entry';
 import { CHIP_UNDER_POWER_PCT, type GreenDistances } from '@/lib/golf/approach';
 import { clamp } from '@/lib/golf/rounding';
+import { closeRecord } from '@/lib/shot/requests';
 import { approachAside, approachHeadline } from '@/lib/words/approach-words';
 
 import { LiveArc } from './live-arc';
@@ -75,7 +76,10 @@ export function ApproachAnswer({ outcome, onMovePin }: ApproachAnswerProps): Rea
               <Button
                 look="link"
                 label="Try the chip calculator"
-                onPress={() => navigate('Chip')}
+                onPress={() => {
+                  closeRecord('chip');
+                  navigate('Chip');
+                }}
               />
             </View>
           )}

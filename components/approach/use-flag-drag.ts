@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 
-import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
 import { useUnits } from '@/lib/data/profile';
 import { pixelsPerYard, spanFor, type DrawnApproach } from '@/lib/drawing/approach-sketch';
 import { dragPin } from '@/lib/forms/approach-form';
 import type { GreenDistances } from '@/lib/golf/approach';
+import { useStableCallback } from '@/lib/use-stable-callback';
 
 const DRAG_SLOP = 4;
 

@@ -5,7 +5,7 @@ import { useOffline } from '@/lib/caddy/use-offline';
 
 interface AskButtonProps {
   label: string;
-  disabled: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 

@@ -9,9 +9,9 @@ import { Pair } from '@/components/ui/layout/pair';
 import { AppText } from '@/components/ui/text/app-text';
 import { ELEVATION_DIRECTIONS } from '@/lib/format/amounts';
 import { CADDY_LABELS, type CaddyValues } from '@/lib/forms/caddy-form';
+import type { Change } from '@/lib/forms/tool-form';
 import { LIES, TERRAINS } from '@/lib/golf/conditions';
 import { LIMITS, RANGES } from '@/lib/golf/ranges';
-import type { LiveForm } from '@/lib/shot/use-live-form';
 import { choiceWords, WIND_WORDS } from '@/lib/words/caddy-words';
 
 import { PinGrid } from './pin-grid';
@@ -23,7 +23,10 @@ const TERRAIN_CHOICES = TERRAINS.map((value) => ({ value, label: choiceWords(val
 export function CaddyFields({
   values,
   change,
-}: Omit<LiveForm<CaddyValues>, 'isEdited'>): ReactElement {
+}: {
+  values: CaddyValues;
+  change: Change<CaddyValues>;
+}): ReactElement {
   return (
     <>
       <Pair>

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { EditingBar } from '@/components/records/editing-bar';
+import { useSaveSheet } from '@/components/shot/save-sheet';
+import { ToolPage } from '@/components/shot/tool-page';
 import { Button } from '@/components/ui/buttons/button';
 import { Notice } from '@/components/ui/feedback/notice';
 import { useAnnouncement } from '@/components/ui/feedback/use-announcement';
 import { useBackAction } from '@/components/ui/hooks/use-back-action';
-import { Page } from '@/components/ui/layout/page';
 import { AppText } from '@/components/ui/text/app-text';
 import { colors, space } from '@/constants/theme';
+import { cancelAsk } from '@/lib/data/consults';
 import { useUnits } from '@/lib/data/profile';
 import type { AiConsult } from '@/lib/data/records';
 import { dotted } from '@/lib/format/amounts';
@@ -17,7 +18,7 @@ import { choiceWords, shotSummary } from '@/lib/words/caddy-words';
 import { AdviceSections } from './advice-sections';
 import { AskButton } from './ask-button';
 import { ShotNumbers } from './shot-numbers';
-import type { Consulting } from './use-consulting';
+import type { Asking, CaddyShot } from './use-asking';
 
 const TITLES: Record<AiConsult['status'], string> = {
   draft: 'AI Caddy',
@@ -28,37 +29,47 @@ const TITLES: Record<AiConsult['status'], string> = {
 
 interface ConsultPageProps {
   consult: AiConsult;
-  consulting: Consulting;
-  onNewShot: () => void;
+  shot: CaddyShot;
+  asking: Asking;
 }
 
 /** A question that has been asked, and what came of it. All of it is read from the one record. */
-export function ConsultPage({ consult, consulting, onNewShot }: ConsultPageProps): ReactElement {
-  const { isReopened, isBusy, problem, request, backToForm } = consulting;
+export function ConsultPage({ consult, shot, asking }: ConsultPageProps): ReactElement {
   const { status } = consult;
   const units = useUnits();
-  useBackAction(isReopened ? null : backToForm);
+  const { sheet, openSheet } = useSaveSheet(shot);
+  const isUnstored = status === 'answered' && asking.problem !== undefined;
+
+  function backToForm(): void {
+    cancelAsk(consult.id);
+    shot.send({ type: 'show', showsResult: false });
+  }
+  useBackAction(shot.isReopened ? null : backToForm);
   useAnnouncement(status === 'answered' ? `Caddy says: ${consult.setup}` : undefined);
 
   return (
-    <Page
+    <ToolPage
+      shot={shot}
       title={TITLES[status]}
       accessory={<Button look="compact" icon="sliders" label="Edit shot" onPress={backToForm} />}
-      problem={problem}
+      problem={asking.problem}
       actions={
         status !== 'pending' && (
           <>
-            <Button look="secondary" label="New shot" onPress={onNewShot} />
-            {status === 'failed' ? (
-              <AskButton label="Retry" disabled={isBusy} onPress={() => request('ask')} />
-            ) : (
-              <Button label="Save" disabled={isBusy} onPress={() => request('save')} />
+            {status === 'answered' && !isUnstored && (
+              <Button look="secondary" icon="edit-2" label="Note" onPress={openSheet} />
             )}
+            <Button
+              look={status === 'failed' || isUnstored ? 'secondary' : 'primary'}
+              label="New shot"
+              onPress={() => shot.send({ type: 'next' })}
+            />
+            {status === 'failed' && <AskButton label="Retry" onPress={asking.ask} />}
+            {isUnstored && <Button label="Save" onPress={asking.save} />}
           </>
         )
       }
     >
-      <EditingBar record={isReopened ? consult : null} />
       <AppText color={colors.second}>
         {dotted(
           shotSummary(consult, units),
@@ -66,6 +77,9 @@ export function ConsultPage({ consult, consulting, onNewShot }: ConsultPageProps
         )}
       </AppText>
       {consult.notes !== '' && <AppText variant="small">“{consult.notes}”</AppText>}
+      {consult.note !== '' && !shot.isReopened && (
+        <AppText variant="small">Your note: {consult.note}</AppText>
+      )}
       <ShotNumbers shot={consult} bagClub={consult.bagClub} />
 
       <View aria-live="polite" style={styles.outcome}>
@@ -80,10 +94,11 @@ export function ConsultPage({ consult, consulting, onNewShot }: ConsultPageProps
             <Button look="compact" icon="x" label="Cancel" onPress={backToForm} />
           </View>
         )}
-        {status === 'failed' && <Notice tone="error" text={consult.errorMessage ?? undefined} />}
+        {status !== 'pending' && <Notice tone="error" text={consult.errorMessage ?? undefined} />}
         {status === 'answered' && <AdviceSections consult={consult} />}
       </View>
-    </Page>
+      {sheet}
+    </ToolPage>
   );
 }
 

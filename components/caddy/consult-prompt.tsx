@@ -5,11 +5,11 @@ import { Sheet } from '@/components/ui/layout/sheet';
 import { AppText } from '@/components/ui/text/app-text';
 
 import { Disclosure } from './disclosure';
-import type { Consulting } from './use-consulting';
+import type { Asking } from './use-asking';
 
-/** What the golfer must settle before a question is sent or saved. */
-export function ConsultPrompt({ consulting }: { consulting: Consulting }): ReactElement | null {
-  const { prompt, isBusy, problem, dismiss, acceptDisclosure, settleAnswer } = consulting;
+/** What the golfer must settle before a question is sent. */
+export function ConsultPrompt({ asking }: { asking: Asking }): ReactElement | null {
+  const { prompt, problem, dismiss, acceptDisclosure, askChanged } = asking;
   if (!prompt) return null;
 
   if (prompt === 'disclosure') {
@@ -21,7 +21,7 @@ export function ConsultPrompt({ consulting }: { consulting: Consulting }): React
         actions={
           <>
             <Button look="secondary" label="Not now" onPress={dismiss} />
-            <Button label="Accept and ask" disabled={isBusy} onPress={acceptDisclosure} />
+            <Button label="Accept and ask" onPress={acceptDisclosure} />
           </>
         }
       >
@@ -36,14 +36,14 @@ export function ConsultPrompt({ consulting }: { consulting: Consulting }): React
       onClose={dismiss}
       actions={
         <>
-          <Button look="secondary" label="Replace" onPress={() => settleAnswer('replace')} />
-          <Button label="Keep both" onPress={() => settleAnswer('keep')} />
+          <Button look="secondary" label="Update" onPress={() => askChanged({ keepBoth: false })} />
+          <Button label="Keep both" onPress={() => askChanged({ keepBoth: true })} />
         </>
       }
     >
       <AppText>
-        The saved answer was given for the shot as it was. Replace that record and lose its answer,
-        or keep it and add this shot as a new one?
+        Update the saved record, and lose any answer that it holds, or keep it and ask about this
+        shot as a new one?
       </AppText>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/buttons/button';
 import { Notice } from '@/components/ui/feedback/notice';
@@ -9,17 +9,18 @@ import { Pair } from '@/components/ui/layout/pair';
 import { Section } from '@/components/ui/layout/section';
 import { AppText } from '@/components/ui/text/app-text';
 import { savePutter, useProfile } from '@/lib/data/profile';
-import { PUTTER_LABELS, putterValues } from '@/lib/forms/calibration-forms';
+import { PUTTER_LABELS, putterValues, type PutterValues } from '@/lib/forms/calibration-forms';
 import { resolveEntries } from '@/lib/forms/entry';
 import { RANGES } from '@/lib/golf/ranges';
-import { useLiveForm } from '@/lib/shot/use-live-form';
 
 export function PutterSection(): ReactElement {
   const { putter, settings } = useProfile();
-  const { values, isEdited, change } = useLiveForm(() => putterValues(putter, settings));
+  const [edits, setEdits] = useState<Partial<PutterValues> | null>(null);
+  const values = { ...putterValues(putter, settings), ...edits };
+  const change = (patch: Partial<PutterValues>): void => setEdits({ ...edits, ...patch });
   const { attempt, problem } = useWrite();
   const { value: reference } = resolveEntries(PUTTER_LABELS, values);
-  const isSaved = putter !== null && !isEdited;
+  const isSaved = putter !== null && edits === null;
 
   async function save(): Promise<void> {
     if (reference && (await attempt(() => savePutter(reference)))) confirmDone('Putter saved');

@@ -1,17 +1,17 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/buttons/icon-button';
+import { Tappable } from '@/components/ui/buttons/tappable';
 import { Row } from '@/components/ui/layout/row';
 import { AppText } from '@/components/ui/text/app-text';
-import { Icon } from '@/components/ui/text/icon';
 import { colors, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import type { SavedRecord } from '@/lib/data/records';
 import { dotted } from '@/lib/format/amounts';
 import { savedOn, summarizeRecord, TOOL_NAMES } from '@/lib/words/record-words';
+
+import { SwipeToDelete } from './swipe-to-delete';
 
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
 
@@ -23,32 +23,24 @@ interface HistoryRowProps {
 
 export function HistoryRow({ record, onOpen, onDelete }: HistoryRowProps): ReactElement {
   const units = useUnits();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const { result, shot, note } = summarizeRecord(record, units);
+  // A mouse still clicks at the end of a swipe.
+  const [wasSwiped, setSwiped] = useState(false);
+  const { result, shot } = summarizeRecord(record, units);
+  const note = dotted(record.note, record.kind === 'caddy' && record.notes);
   const [tool, date] = [TOOL_NAMES[record.kind], savedOn(record)];
 
-  // The list reuses a row for another record, and must not hand it over half swiped.
-  useLayoutEffect(() => swipeable.current?.reset(), [record.id]);
-
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderDeleteCue}
-      onSwipeableOpen={() => {
-        swipeable.current?.close();
-        onDelete(record);
-      }}
-      childrenContainerStyle={styles.row}
-    >
-      <Pressable
+    <SwipeToDelete onSwipeStart={() => setSwiped(true)} onDelete={() => onDelete(record)}>
+      <Tappable
         testID="history-row"
-        accessibilityRole="button"
-        accessibilityLabel={dotted(tool, result, shot, note, date)}
+        label={dotted(tool, result, shot, note, date)}
         accessibilityActions={DELETE_ACTION}
-        onAccessibilityAction={() => onDelete(record)}
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
-        onPress={() => onOpen(record)}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' && onDelete(record)
+        }
+        style={styles.summary}
+        onPressIn={() => setSwiped(false)}
+        onPress={() => !wasSwiped && onOpen(record)}
       >
         <Row style={styles.heading}>
           <AppText variant="caption" color={colors.pine}>
@@ -59,35 +51,19 @@ export function HistoryRow({ record, onOpen, onDelete }: HistoryRowProps): React
         <AppText variant="heading">{result}</AppText>
         <AppText variant="small">{shot}</AppText>
         {note !== '' && <AppText numberOfLines={2}>{note}</AppText>}
-      </Pressable>
+      </Tappable>
       <IconButton
         icon="trash-2"
         label={`Delete ${tool}, ${date}`}
         style={styles.bin}
         onPress={() => onDelete(record)}
       />
-    </Swipeable>
-  );
-}
-
-function renderDeleteCue(): ReactElement {
-  return (
-    <View aria-hidden style={styles.cue}>
-      <Icon name="trash-2" size={22} color={colors.card} />
-    </View>
+    </SwipeToDelete>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    borderTopWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.page,
-  },
   summary: { flex: 1, gap: 2, paddingLeft: space.md, paddingVertical: 12 },
   heading: { justifyContent: 'flex-start' },
-  pressed: { opacity: 0.6 },
   bin: { alignSelf: 'center', marginRight: space.xs },
-  cue: { width: 88, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.error },
 });

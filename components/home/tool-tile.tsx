@@ -8,9 +8,9 @@ import { AppText } from '@/components/ui/text/app-text';
 import { Icon } from '@/components/ui/text/icon';
 import { TOOL_ICONS } from '@/components/ui/text/tool-icons';
 import { TOOL_ROUTES } from '@/constants/routes';
-import { CORNER, colors, space } from '@/constants/theme';
-import { leaveSavedShot } from '@/lib/data/open-shots';
+import { colors, CORNER, space } from '@/constants/theme';
 import type { Tool } from '@/lib/data/records';
+import { closeRecord } from '@/lib/shot/requests';
 
 import { ToolArt } from './tool-art';
 
@@ -27,7 +27,7 @@ export function ToolTile({ tool }: { tool: Tool }): ReactElement {
   const navigate = useNavigate();
 
   function open(): void {
-    leaveSavedShot(tool);
+    closeRecord(tool);
     navigate(TOOL_ROUTES[tool]);
   }
 

@@ -10,9 +10,9 @@ import { useUnits } from '@/lib/data/profile';
 import { amount } from '@/lib/format/amounts';
 import { isValid, type Entry } from '@/lib/forms/entry';
 import { editSegment, type PuttValues } from '@/lib/forms/putt-form';
+import type { Change } from '@/lib/forms/tool-form';
 import { RANGES } from '@/lib/golf/ranges';
 import { roundTo } from '@/lib/golf/rounding';
-import type { LiveForm } from '@/lib/shot/use-live-form';
 import { scaledBreakWords, segmentFieldName } from '@/lib/words/putt-words';
 
 const NONE_FOUND: Entry = { text: '', problem: '' };
@@ -23,7 +23,7 @@ interface FoundBreakProps {
   foundIn: number | null;
   overrideIn: Entry | null;
   stimp: Entry;
-  change: LiveForm<PuttValues>['change'];
+  change: Change<PuttValues>;
 }
 
 /** The break that the side slope gives. One tap overrides it, and one more brings it back. */

@@ -15,9 +15,9 @@ import {
   totalProblem,
   type PuttValues,
 } from '@/lib/forms/putt-form';
+import type { Change } from '@/lib/forms/tool-form';
 import { pacedFeet } from '@/lib/golf/putt';
 import { LIMITS, RANGES } from '@/lib/golf/ranges';
-import type { LiveForm } from '@/lib/shot/use-live-form';
 
 import { FoundBreak } from './found-break';
 import { SegmentFields } from './segment-fields';
@@ -27,7 +27,7 @@ interface PuttFieldsProps {
   stimp: Entry;
   stepLengthFt: number;
   foundBreaks: readonly (number | null)[];
-  change: LiveForm<PuttValues>['change'];
+  change: Change<PuttValues>;
   onBreakEntry: (breakEntry: PuttValues['breakEntry']) => void;
 }
 

@@ -18,9 +18,9 @@ import {
   type PuttValues,
   type SegmentValues,
 } from '@/lib/forms/putt-form';
+import type { Change } from '@/lib/forms/tool-form';
 import { oppositeSide, SIDES } from '@/lib/golf/putt';
 import { RANGES } from '@/lib/golf/ranges';
-import type { LiveForm } from '@/lib/shot/use-live-form';
 import { scaledBreakWords, segmentFieldName, slopeFeel } from '@/lib/words/putt-words';
 
 const AIM_CHOICES = SIDES.map((side) => ({
@@ -35,7 +35,7 @@ interface SegmentFieldsProps {
   isOnly: boolean;
   breakEntry: PuttValues['breakEntry'];
   stimp: Entry;
-  change: LiveForm<PuttValues>['change'];
+  change: Change<PuttValues>;
 }
 
 export function SegmentFields(props: SegmentFieldsProps): ReactElement {

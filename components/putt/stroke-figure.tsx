@@ -5,20 +5,17 @@ import { Tappable } from '@/components/ui/buttons/tappable';
 import { useNavigate } from '@/components/ui/hooks/use-navigate';
 import { AppText } from '@/components/ui/text/app-text';
 import { Figure } from '@/components/ui/text/figure';
-import { useProfile, useUnits } from '@/lib/data/profile';
+import { useUnits } from '@/lib/data/profile';
 import { amountParts } from '@/lib/format/amounts';
 
 const CALIBRATE = 'Calibrate to get stroke length';
 
 export function StrokeFigure({ strokeIn }: { strokeIn: number | null }): ReactElement {
   const units = useUnits();
-  const isCalibrated = useProfile((profile) => profile.putter !== null);
   const navigate = useNavigate();
 
   if (strokeIn !== null)
     return <Figure label="Stroke" {...amountParts(strokeIn, 'inches', units)} />;
-  // A putt saved before the putter was calibrated reopens as it was saved.
-  if (isCalibrated) return <Figure label="Stroke" value="None saved" />;
   return (
     <Tappable label={CALIBRATE} style={styles.link} onPress={() => navigate('Calibration')}>
       <AppText variant="link" style={styles.text}>

@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/layout/section';
 import { AppText } from '@/components/ui/text/app-text';
 import { colors, space } from '@/constants/theme';
 import { crashSink } from '@/lib/crash/reports';
-import { deleteAllData } from '@/lib/data/lifecycle';
+import { deleteAllData } from '@/lib/data/app-data';
 import { useProfile, type SettingsChange } from '@/lib/data/profile';
 
 interface PrivacySettingsProps {

@@ -1,17 +1,16 @@
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
 
 import {
   CADDY_SLOW_MESSAGE,
   questionOf,
   type CaddyService,
   type Failure,
-  type Question,
   type Reply,
 } from '@/lib/caddy/contract';
 
-import { changeRecord, saveRecord, stamp } from './history';
+import { cacheRecord, changeRecord, findRecord, updateRecord, useRecords } from './record-store';
 import type { AiConsult } from './records';
+import { replyOf } from './schemas/ai-consult';
 import { storage } from './storage';
 import { TABLES } from './tables';
 
@@ -23,74 +22,41 @@ const INTERRUPTED: Failure = {
   message: 'The app closed before the caddy answered.',
 };
 
-const NO_REPLY = {
-  attemptId: null,
-  setup: null,
-  swing: null,
-  club: null,
-  mistake: null,
-  model: null,
-  errorCode: null,
-  errorMessage: null,
-};
-
-/** The consults saved or asked since launch, as they now stand, by id. */
-export const useConsults = create<Partial<Record<string, AiConsult>>>(() => ({}));
-
 /** How to end each request in flight early, by consult id. Null drops its reply unrecorded. */
 const inFlight = new Map<string, (outcome: Failure | null) => void>();
 
-/** A consult for this question, with no answer. It takes the place of `previous`, if given. */
-export function draftConsult(
-  id: string,
-  question: Question,
-  bagClub: AiConsult['bagClub'],
-  previous: AiConsult | null,
-): AiConsult {
-  return {
-    ...stamp(id, previous),
-    ...question,
-    ...NO_REPLY,
-    kind: 'caddy',
-    bagClub,
-    status: 'draft',
-  };
-}
-
-export async function saveConsult(consult: AiConsult): Promise<void> {
-  await saveRecord(consult);
-  inFlight.get(consult.id)?.(null);
-  useConsults.setState({ [consult.id]: consult });
-}
+// A request ends with its record, or as soon as that record stops waiting for it.
+useRecords.subscribe(() =>
+  inFlight.forEach((finish, id) => findRecord('caddy', id)?.status !== 'pending' && finish(null)),
+);
 
 /**
- * Stores the consult as pending, asks, and stores the outcome. Nothing is sent if the first write
- * fails. If the second fails, the answer still shows, and the promise rejects.
+ * Marks a saved consult as pending, asks, and stores the outcome. Nothing is sent if the first
+ * write fails. If the second fails, the answer still shows, and the promise rejects.
  */
-export async function askCaddy(draft: AiConsult, service: CaddyService): Promise<void> {
-  const pending: AiConsult = { ...draft, ...NO_REPLY, status: 'pending', attemptId: randomUUID() };
-  await saveConsult(pending);
+export async function askCaddy(id: string, service: CaddyService): Promise<void> {
+  await updateRecord('caddy', id, { status: 'pending', attemptId: randomUUID() });
+  inFlight.get(id)?.(null);
 
-  const reply = await requestReply(pending, service);
+  const asked = findRecord('caddy', id);
+  const reply = asked && (await requestReply(asked, service));
   if (!reply) return;
-  useConsults.setState({ [pending.id]: withReply(pending, reply) });
-  await changeRecord('caddy', pending.id, (stored) =>
-    stored?.attemptId === pending.attemptId ? withReply(stored, reply) : stored,
+  const outcome = withReply(asked, reply);
+  cacheRecord(id, outcome);
+  await saveReply(outcome);
+}
+
+/** Stores a consult's reply, if its stored row is still waiting for that very attempt. */
+export function saveReply(consult: AiConsult): Promise<void> {
+  return changeRecord('caddy', consult.id, (stored) =>
+    stored?.attemptId === consult.attemptId
+      ? { ...stored, ...replyOf(consult), updatedAt: new Date().toISOString() }
+      : stored,
   );
 }
 
 export function cancelAsk(id: string): void {
   inFlight.get(id)?.(CANCELED);
-}
-
-/** Drops a deleted consult, and any reply on its way to it. */
-export function forgetConsult(id: string): void {
-  inFlight.get(id)?.(null);
-  useConsults.setState({ [id]: undefined });
-}
-
-export function forgetAllConsults(): void {
-  Object.keys(useConsults.getState()).forEach(forgetConsult);
 }
 
 /** Fails the consults that a killed app left pending. */
@@ -127,9 +93,11 @@ function requestReply(consult: AiConsult, service: CaddyService): Promise<Reply 
   });
 }
 
+/** A question that fails when it is asked again keeps the answer that it had. */
 function withReply(consult: AiConsult, reply: Reply): AiConsult {
-  const base = { ...consult, ...stamp(consult.id, consult) };
-  return 'error' in reply
-    ? { ...base, status: 'failed', errorCode: reply.error, errorMessage: reply.message }
-    : { ...base, ...reply, status: 'answered', errorCode: null, errorMessage: null };
+  if (!('error' in reply)) {
+    return { ...consult, ...reply, status: 'answered', errorCode: null, errorMessage: null };
+  }
+  const status = consult.setup === null ? 'failed' : 'answered';
+  return { ...consult, status, errorCode: reply.error, errorMessage: reply.message };
 }

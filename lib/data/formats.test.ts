@@ -1,9 +1,10 @@
+import { unreadableReports } from '@/lib/words/unreadable-words';
 import { deviceStore } from '@/test-support/fake-store';
 import { freshInstall, storedRecords } from '@/test-support/fresh-data';
 
 import format1 from './fixtures/format-1.json';
-import { readHistory, saveRecord } from './history';
 import { loadProfile, useProfile } from './profile';
+import { loadRecords, saveRecord, updateRecord, useRecords } from './record-store';
 
 // The fixture is a real store, written by the app. Never edit it: every later version must open it.
 const rowsOf = (...tables) =>
@@ -19,21 +20,34 @@ beforeEach(() => {
 
 test('a format 1 store opens whole', async () => {
   await loadProfile();
+  await loadRecords();
+  const [{ id, ...settings }] = rowsOf('settings');
   expect(useProfile.getState()).toMatchObject({
-    settings: rowsOf('settings')[0],
+    settings,
     putter: rowsOf('putterCalibration')[0],
     clubs: rowsOf('clubYardages'),
-    unreadable: 0,
   });
 
   const saved = rowsOf('puttReadings', 'chipPlans', 'approachPlans', 'aiConsults');
   expect(saved).toHaveLength(7);
   expect(byId(await storedRecords())).toMatchObject(byId(saved));
-  expect((await readHistory()).unreadable).toBe(0);
+  expect(
+    unreadableReports({ ...useProfile.getState().unreadable, ...useRecords.getState().unreadable }),
+  ).toEqual([]);
+  expect(Object.fromEntries(deviceStore.values)).toEqual(format1);
 });
 
 test('saving its records again finds each one where it lies', async () => {
   const records = await storedRecords();
   for (const record of records) await saveRecord(record);
   expect(byId(await storedRecords())).toEqual(byId(records));
+});
+
+test('a page moves to format 2 when it is next written', async () => {
+  const [consult] = rowsOf('aiConsults');
+  await updateRecord('caddy', consult.id, {});
+  expect(JSON.parse(deviceStore.values.get('golf-caddy/aiConsults/10'))).toMatchObject({
+    format: 2,
+    rows: [{ ...consult, note: '', updatedAt: expect.any(String) }],
+  });
 });

@@ -3,20 +3,24 @@ import * as v from 'valibot';
 import { parseJsonAs } from '@/lib/json';
 
 export const KEY_PREFIX = 'golf-caddy/';
-const FORMAT = 1;
+export const FORMAT = 2;
 
-const pageSchema = v.object({ format: v.literal(FORMAT), rows: v.array(v.unknown()) });
+const pageSchema = v.object({ format: v.picklist([1, FORMAT]), rows: v.array(v.unknown()) });
+const anyRow = v.record(v.string(), v.unknown());
 
+/** Its name and page count decide where its rows live: changing either changes the format. */
 export interface Table<Row> {
   name: string;
-  schema: v.GenericSchema<unknown, Row>;
+  schema: v.GenericSchema<Row>;
   /** How many keys the rows are spread over. */
   pages: number;
+  /** Brings a row of format 1, not yet validated, up to format 2. */
+  fromFormat1?: (row: Record<string, unknown>) => Record<string, unknown>;
 }
 
 export interface StoredPage<Row> {
   rows: Row[];
-  /** Rows that failed validation, exactly as they were found. */
+  /** Rows that failed validation. They are written back with the rest. */
   unreadable: unknown[];
 }
 
@@ -38,9 +42,11 @@ export function decodePage<Row>(table: Table<Row>, text: string | null): StoredP
   const stored = parseJsonAs(pageSchema, text);
   if (!stored) return null;
 
-  for (const row of stored.rows) {
-    const result = v.safeParse(table.schema, row);
-    if (result.success) page.rows.push(result.output);
+  const migrate = stored.format === 1 ? table.fromFormat1 : undefined;
+  for (const found of stored.rows) {
+    const row = migrate && v.is(anyRow, found) ? migrate(found) : found;
+    // Checked and not parsed, so that a row keeps the fields that this version does not know.
+    if (v.is(table.schema, row)) page.rows.push(row);
     else page.unreadable.push(row);
   }
   return page;

@@ -1,9 +1,7 @@
 import { deviceStore } from '@/test-support/fake-store';
 import { freshInstall, killApp } from '@/test-support/fresh-data';
 
-import { acceptStarterBag, changeSettings, loadProfile, saveClub, useProfile } from './profile';
-
-const CLUB = { name: '7i', fullCarryYd: 150, chipNumber: null };
+import { changeSettings, loadProfile, useProfile } from './profile';
 
 beforeEach(freshInstall);
 
@@ -37,15 +35,22 @@ test('a failed write changes nothing on screen', async () => {
   expect(useProfile.getState().settings.units).toBe('imperial');
 });
 
-test('the starter bag never replaces the golfer’s own clubs', async () => {
-  await saveClub('mine', CLUB);
-  await acceptStarterBag();
-  expect(useProfile.getState().clubs).toMatchObject([CLUB]);
-});
+test('one bad setting falls back alone, is reported, and is not overwritten by another', async () => {
+  const row = {
+    id: 'settings',
+    handedness: 'left',
+    units: 'metric',
+    stepLengthFt: 2.5,
+    defaultStimp: 'fast',
+    theme: 'dark',
+  };
+  deviceStore.values.set('golf-caddy/settings/0', JSON.stringify({ format: 1, rows: [row] }));
+  await loadProfile();
+  expect(useProfile.getState()).toMatchObject({
+    settings: { handedness: 'left', units: 'metric', stepLengthFt: 2.5, defaultStimp: 10 },
+    unreadable: { defaultStimp: 1, settings: 0 },
+  });
 
-test('a full bag refuses a 31st club and still takes an edit', async () => {
-  for (let i = 0; i < 30; i++) await saveClub(`club-${i}`, CLUB);
-  await expect(saveClub('one-more', CLUB)).rejects.toThrow('Your bag is full');
-  await saveClub('club-3', { ...CLUB, name: 'Renamed' });
-  expect(useProfile.getState().clubs[3]).toMatchObject({ name: 'Renamed', sortOrder: 3 });
+  await changeSettings({ crashReports: true });
+  expect(JSON.parse(deviceStore.values.get('golf-caddy/settings/0')).rows).toMatchObject([row]);
 });

@@ -1,27 +1,29 @@
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
-import { STARTER_BAG, type Club, type ClubDetails } from '@/lib/golf/bag';
+import type { Club } from '@/lib/golf/bag';
 import type { PutterReference } from '@/lib/golf/putt';
-import { LIMITS } from '@/lib/golf/ranges';
 import type { Units } from '@/lib/golf/units';
 
-import { FIRST_RUN_SETTINGS, type Preferences, type PutterCalibration } from './profile-schemas';
-import { withoutRow, withRow } from './repository';
+import type { PutterCalibration } from './schemas/putter-calibration';
+import {
+  FIRST_RUN_SETTINGS,
+  readSettings,
+  SETTINGS_ID,
+  type Preferences,
+} from './schemas/settings';
 import { storage } from './storage';
-import { TABLES } from './tables';
-import { WriteError } from './write-error';
+import { TABLES, type Unreadable } from './tables';
 
 const PUTTER_ID = 'putter';
 
-export type SettingsChange = Partial<Omit<Preferences, 'id'>>;
+export type SettingsChange = Partial<Preferences>;
 
 interface Profile {
   settings: Preferences;
   putter: PutterCalibration | null;
   /** In the bag's order. */
   clubs: Club[];
-  unreadable: number;
+  unreadable: Unreadable;
 }
 
 /** What the calculators know of the golfer. It changes only after a write has succeeded. */
@@ -29,7 +31,7 @@ export const useProfile = create<Profile>(() => ({
   settings: FIRST_RUN_SETTINGS,
   putter: null,
   clubs: [],
-  unreadable: 0,
+  unreadable: {},
 }));
 
 export function useUnits(): Units {
@@ -37,54 +39,34 @@ export function useUnits(): Units {
 }
 
 export async function loadProfile(): Promise<void> {
-  const [settings, putter, clubs] = await Promise.all([
+  const [stored, putter, clubs] = await Promise.all([
     storage.load(TABLES.settings),
     storage.load(TABLES.putter),
     storage.load(TABLES.clubs),
   ]);
+  const { settings, unreadable } = readSettings(stored.rows[0]);
   useProfile.setState({
-    settings: settings.rows[0] ?? FIRST_RUN_SETTINGS,
+    settings,
     putter: putter.rows[0] ?? null,
     clubs: clubs.rows,
-    unreadable: settings.unreadable + putter.unreadable + clubs.unreadable,
+    unreadable: {
+      ...Object.fromEntries(unreadable.map((name) => [name, 1])),
+      settings: stored.unreadable,
+      putter: putter.unreadable,
+      clubs: clubs.unreadable,
+    },
   });
 }
 
 export async function changeSettings(change: SettingsChange): Promise<void> {
-  const [settings] = await storage.rewrite(TABLES.settings, FIRST_RUN_SETTINGS.id, ([stored]) => [
-    { ...(stored ?? FIRST_RUN_SETTINGS), ...change },
+  const [row] = await storage.rewrite(TABLES.settings, SETTINGS_ID, ([stored]) => [
+    { id: SETTINGS_ID, ...FIRST_RUN_SETTINGS, ...stored, ...change },
   ]);
-  useProfile.setState({ settings });
+  useProfile.setState({ settings: readSettings(row).settings });
 }
 
 export async function savePutter(reference: PutterReference): Promise<void> {
   const putter = { ...reference, id: PUTTER_ID, updatedAt: new Date().toISOString() };
-  await storage.rewrite(TABLES.putter, PUTTER_ID, () => [putter]);
+  await storage.rewrite(TABLES.putter, PUTTER_ID, ([stored]) => [{ ...stored, ...putter }]);
   useProfile.setState({ putter });
-}
-
-export function saveClub(id: string, details: ClubDetails): Promise<void> {
-  return rewriteBag((clubs) => {
-    const stored = clubs.find((club) => club.id === id);
-    if (!stored && clubs.length >= LIMITS.clubs) throw new WriteError('bag_full');
-    const sortOrder = stored?.sortOrder ?? (clubs.at(-1)?.sortOrder ?? -1) + 1;
-    return withRow(clubs, { ...details, id, sortOrder });
-  });
-}
-
-export function deleteClub(id: string): Promise<void> {
-  return rewriteBag((clubs) => withoutRow(clubs, id));
-}
-
-/** Fills an empty bag, and leaves any other alone. */
-export function acceptStarterBag(): Promise<void> {
-  return rewriteBag((clubs) =>
-    clubs.length > 0
-      ? clubs
-      : STARTER_BAG.map((club, sortOrder) => ({ ...club, id: randomUUID(), sortOrder })),
-  );
-}
-
-async function rewriteBag(change: (clubs: Club[]) => Club[]): Promise<void> {
-  useProfile.setState({ clubs: await storage.rewrite(TABLES.clubs, 'bag', change) });
 }

@@ -99,7 +99,7 @@ test('two tabs saving at once lose nothing', async () => {
 
 test('a corrupt record is reported and kept, and its neighbors load and save', async () => {
   const corrupt = { ...PUTT, id: 'corrupt', steps: 'many' };
-  store.values.set(KEY, JSON.stringify({ format: 1, rows: [corrupt, PUTT, null] }));
+  store.values.set(KEY, JSON.stringify({ format: 2, rows: [corrupt, PUTT, null] }));
   expect(await repository.load(TABLES.putt)).toEqual({ rows: [PUTT], unreadable: 2 });
 
   await remove(repository, PUTT);
@@ -108,7 +108,7 @@ test('a corrupt record is reported and kept, and its neighbors load and save', a
 
 test.each([
   ['a corrupt key', '{"format":1,"rows":[{"id'],
-  ['a newer format', JSON.stringify({ format: 2, rows: [PUTT] })],
+  ['a newer format', JSON.stringify({ format: 3, rows: [PUTT] })],
 ])('%s is reported and never overwritten, and saving still works', async (_, text) => {
   store.values.set(KEY, text);
   await save(repository, PUTT);

@@ -72,10 +72,9 @@ export class Repository {
       const { key, page, length } = await this.openPage(table, id);
       if (this.erasures !== erasuresAtCall) throw new WriteError('erased');
 
+      const rows = change(page.rows);
       // Only what can be read back is ever written.
-      const rows = change(page.rows).map((row) =>
-        page.rows.includes(row) ? row : v.parse(table.schema, row),
-      );
+      for (const row of rows) if (!page.rows.includes(row)) v.parse(table.schema, row);
       const text = encodePage({ rows, unreadable: page.unreadable });
       if (text.length > Math.max(MAX_PAGE_LENGTH, length)) throw new WriteError('full');
 

@@ -1,22 +1,20 @@
-import type { GenericSchema } from 'valibot';
+import { AI_CONSULTS } from './schemas/ai-consult';
+import { APPROACH_PLANS } from './schemas/approach-plan';
+import { CHIP_PLANS } from './schemas/chip-plan';
+import { CLUB_YARDAGES } from './schemas/club-yardage';
+import { PUTT_READINGS } from './schemas/putt-reading';
+import { PUTTER_CALIBRATION } from './schemas/putter-calibration';
+import { SETTINGS, type SettingName } from './schemas/settings';
 
-import type { Table } from './pages';
-import { clubYardageSchema, putterCalibrationSchema, settingsSchema } from './profile-schemas';
-import { aiConsultSchema, approachPlanSchema, chipPlanSchema, puttReadingSchema } from './records';
-
-const RECORD_PAGES = 64;
-
-// A table's name and page count decide where its rows live: changing either changes the format.
 export const TABLES = {
-  settings: table('settings', settingsSchema, 1),
-  putter: table('putterCalibration', putterCalibrationSchema, 1),
-  clubs: table('clubYardages', clubYardageSchema, 1),
-  putt: table('puttReadings', puttReadingSchema, RECORD_PAGES),
-  chip: table('chipPlans', chipPlanSchema, RECORD_PAGES),
-  approach: table('approachPlans', approachPlanSchema, RECORD_PAGES),
-  caddy: table('aiConsults', aiConsultSchema, RECORD_PAGES),
+  settings: SETTINGS,
+  putter: PUTTER_CALIBRATION,
+  clubs: CLUB_YARDAGES,
+  putt: PUTT_READINGS,
+  chip: CHIP_PLANS,
+  approach: APPROACH_PLANS,
+  caddy: AI_CONSULTS,
 };
 
-function table<Row>(name: string, schema: GenericSchema<unknown, Row>, pages: number): Table<Row> {
-  return { name, schema, pages };
-}
+/** How many rows and pages could not be read, by the table or the single setting affected. */
+export type Unreadable = Partial<Record<keyof typeof TABLES | SettingName, number>>;

@@ -2,6 +2,7 @@ const MESSAGES = {
   full: 'Storage is full. Delete some saved reads in History, then try again.',
   failed: 'This phone’s storage did not take the change. Nothing was lost; try again.',
   erased: 'All data was deleted before this could be saved.',
+  deleted: 'This record has been deleted, so there is nothing to update.',
   bag_full: 'Your bag is full. Delete a club to add another.',
 };
 

@@ -1,4 +1,3 @@
-import type { ApproachPlan, Unsaved } from '@/lib/data/records';
 import {
   findApproachFault,
   movePin,
@@ -7,11 +6,11 @@ import {
   type ApproachShot,
   type GreenDistances,
 } from '@/lib/golf/approach';
-import type { Club } from '@/lib/golf/bag';
 import { RANGES } from '@/lib/golf/ranges';
 import { toShown, unitOf, type Units } from '@/lib/golf/units';
 
-import { fromShown, resolveEntries, type Entry, type Outcome } from './entry';
+import { fromShown, resolveEntries, type Entry } from './entry';
+import type { ToolForm } from './tool-form';
 
 export const APPROACH_LABELS = {
   frontYd: 'To front',
@@ -38,34 +37,36 @@ export interface ApproachValues {
   elevationYd: Entry;
   slopePct: Entry;
   /** Null follows today's stimp. */
-  stimp: Entry | null;
+  stimp: number | null;
 }
 
-export function newApproachValues(units: Units): ApproachValues {
-  return {
+export const APPROACH_FORM: ToolForm<'approach', ApproachValues> = {
+  tool: 'approach',
+  blank: ({ settings: { units } }) => ({
     frontYd: fromShown(100, RANGES.frontYd, units),
     pinYd: fromShown(120, RANGES.pinYd, units),
     elevationYd: 0,
     slopePct: 0,
     stimp: null,
-  };
-}
-
-export function approachValuesOf(plan: ApproachPlan): ApproachValues {
-  const { frontYd, pinYd, elevationYd, slopePct, stimp } = plan;
-  return { frontYd, pinYd, elevationYd, slopePct, stimp };
-}
-
-export function evaluateApproach(
-  values: ApproachValues & { stimp: Entry },
-  clubs: readonly Club[],
-): Outcome<Unsaved<ApproachPlan>> {
-  const { value: shot, problem } = resolveEntries(IN_A_SENTENCE, values);
-  if (!shot) return { problem };
-  const fault = findApproachFault(shot);
-  if (fault) return { problem: FAULTS[fault] };
-  return { value: { kind: 'approach', ...shot, ...planApproach(shot, clubs) } };
-}
+  }),
+  valuesOf: ({ frontYd, pinYd, elevationYd, slopePct, stimp }) => ({
+    frontYd,
+    pinYd,
+    elevationYd,
+    slopePct,
+    stimp,
+  }),
+  evaluate(values, { clubs, todayStimp }) {
+    const stimp = values.stimp ?? todayStimp;
+    const { value: shot, problem } = resolveEntries(IN_A_SENTENCE, { ...values, stimp });
+    if (!shot) return { problem };
+    const fault = findApproachFault(shot);
+    if (fault) return { problem: FAULTS[fault] };
+    return { value: { kind: 'approach', ...shot, ...planApproach(shot, clubs) } };
+  },
+  fillGaps: (plan, { clubs }) =>
+    plan.clubName === null && clubs.length > 0 ? planApproach(plan, clubs) : {},
+};
 
 /** The distances after the flag is dragged `byYd`, with the pin on a whole yard or meter. */
 export function dragPin(from: ApproachShot, byYd: number, units: Units): GreenDistances {

@@ -1,4 +1,4 @@
-import type { Preferences } from '@/lib/data/profile-schemas';
+import type { Preferences } from '@/lib/data/schemas/settings';
 import type { ClubDetails } from '@/lib/golf/bag';
 import type { PutterReference } from '@/lib/golf/putt';
 import { LIMITS, RANGES } from '@/lib/golf/ranges';

@@ -1,31 +1,23 @@
-import type { ChipPlan, Unsaved } from '@/lib/data/records';
-import type { Club } from '@/lib/golf/bag';
 import { planChip } from '@/lib/golf/chip';
 import { RANGES } from '@/lib/golf/ranges';
-import type { Units } from '@/lib/golf/units';
 
-import { fromShown, resolveEntries, type Entry, type Outcome } from './entry';
+import { fromShown, resolveEntries, type Entry } from './entry';
+import type { ToolForm } from './tool-form';
 
 export const CHIP_LABELS = { carryYd: 'Carry', rollYd: 'Roll', slopePct: 'Slope' };
 
 export type ChipValues = Record<keyof typeof CHIP_LABELS, Entry>;
 
-export function newChipValues(units: Units): ChipValues {
-  return {
+export const CHIP_FORM: ToolForm<'chip', ChipValues> = {
+  tool: 'chip',
+  blank: ({ settings: { units } }) => ({
     carryYd: fromShown(5, RANGES.chipCarryYd, units),
     rollYd: fromShown(10, RANGES.chipRollYd, units),
     slopePct: 0,
-  };
-}
-
-export function chipValuesOf({ carryYd, rollYd, slopePct }: ChipPlan): ChipValues {
-  return { carryYd, rollYd, slopePct };
-}
-
-export function evaluateChip(
-  values: ChipValues,
-  clubs: readonly Club[],
-): Outcome<Unsaved<ChipPlan>> {
-  const { value: shot, problem } = resolveEntries(CHIP_LABELS, values);
-  return shot ? { value: { kind: 'chip', ...shot, ...planChip(shot, clubs) } } : { problem };
-}
+  }),
+  valuesOf: ({ carryYd, rollYd, slopePct }) => ({ carryYd, rollYd, slopePct }),
+  evaluate(values, { clubs }) {
+    const { value: shot, problem } = resolveEntries(CHIP_LABELS, values);
+    return shot ? { value: { kind: 'chip', ...shot, ...planChip(shot, clubs) } } : { problem };
+  },
+};

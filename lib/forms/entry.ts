@@ -48,10 +48,9 @@ export function readTyped(text: string, range: Range, units: Units, direction = 
 }
 
 /** The stored value `steps` thumb steps away, on a round figure in the golfer's units. */
-export function stepFrom(entry: Entry, steps: number, range: Range, units: Units): number {
-  if (!isValid(entry)) return clamp(0, range.min, range.max);
+export function stepFrom(value: number, steps: number, range: Range, units: Units): number {
   const step = range.step[units];
-  const position = settle(toShown(entry, unitOf(range.measure, units)) / step);
+  const position = settle(toShown(value, unitOf(range.measure, units)) / step);
   const from = steps > 0 ? Math.floor(position) : Math.ceil(position);
   return fromShown((from + steps) * step, range, units);
 }

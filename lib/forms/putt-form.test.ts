@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { FIRST_RUN_SETTINGS } from '@/lib/data/profile-schemas';
+import { FIRST_RUN_SETTINGS } from '@/lib/data/schemas/settings';
 import { anyPutt } from '@/test-support/arbitraries';
 
 import { addSegment, evaluatePutt, newPuttValues, puttValuesOf } from './putt-form';

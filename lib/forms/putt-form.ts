@@ -1,13 +1,20 @@
-import type { Preferences } from '@/lib/data/profile-schemas';
 import type { PuttReading, Unsaved } from '@/lib/data/records';
+import type { Preferences } from '@/lib/data/schemas/settings';
 import { amount } from '@/lib/format/amounts';
 import { aimFromSlope, segmentBreak } from '@/lib/golf/green-roll';
-import { pacedFeet, readPutt, type PutterReference, type Side } from '@/lib/golf/putt';
+import {
+  pacedFeet,
+  readPutt,
+  strokeLength,
+  type PutterReference,
+  type Side,
+} from '@/lib/golf/putt';
 import { RANGES } from '@/lib/golf/ranges';
 import { sum } from '@/lib/golf/rounding';
 import { evenShare, resplit, WHOLE_PUTT_PCT } from '@/lib/golf/segments';
 
 import { isValid, resolveEntries, type Entry, type Outcome } from './entry';
+import type { ToolForm } from './tool-form';
 
 export const PUTT_LABELS = { steps: 'Steps', slopePct: 'Slope', stimp: 'Stimp' };
 
@@ -26,7 +33,7 @@ export interface PuttValues {
   steps: Entry;
   slopePct: Entry;
   /** Null follows today's stimp. */
-  stimp: Entry | null;
+  stimp: number | null;
   breakEntry: Preferences['breakEntry'];
   segments: SegmentValues[];
 }
@@ -47,11 +54,27 @@ const FLAT_SEGMENT: SegmentValues = {
   overrideIn: null,
 };
 
+export const PUTT_FORM: ToolForm<'putt', PuttValues> = {
+  tool: 'putt',
+  blank: ({ settings }) => newPuttValues(settings.breakEntry),
+  valuesOf: puttValuesOf,
+  evaluate: (values, { settings, putter, todayStimp }) =>
+    evaluatePutt({ ...values, stimp: values.stimp ?? todayStimp }, settings, putter).reading,
+  fillGaps: ({ strokeIn, adjustedFt }, { putter }) => ({
+    strokeIn: strokeIn ?? (putter && strokeLength(adjustedFt, putter)),
+  }),
+};
+
 export function newPuttValues(breakEntry: PuttValues['breakEntry']): PuttValues {
   return { steps: 5, slopePct: 0, stimp: null, breakEntry, segments: [FLAT_SEGMENT] };
 }
 
-export function puttValuesOf({ steps, slopePct, stimp, segments }: PuttReading): PuttValues {
+export function puttValuesOf({
+  steps,
+  slopePct,
+  stimp,
+  segments,
+}: Unsaved<PuttReading>): PuttValues {
   return {
     steps,
     slopePct,

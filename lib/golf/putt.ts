@@ -98,7 +98,7 @@ export function oppositeSide(side: Side): Side {
   return side === 'right' ? 'left' : 'right';
 }
 
-function strokeLength(adjustedFt: number, reference: PutterReference): number {
+export function strokeLength(adjustedFt: number, reference: PutterReference): number {
   const referenceFt = reference.rollFt * (REFERENCE_STIMP / reference.stimp);
   return roundTo(reference.backstrokeIn * Math.sqrt(adjustedFt / referenceFt), 0.5);
 }

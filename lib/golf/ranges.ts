@@ -21,7 +21,7 @@ export const RANGES = {
   slopePct: range(-6, 6, 'percent'),
   lengthPct: { ...range(1, 100, 'percent', 5), multipleOf: 1 },
   breakIn: range(0, 60, 'inches', 1, 2),
-  sideSlopePct: { ...range(0, 6, 'percent', 0.5), multipleOf: 0.5 },
+  sideSlopePct: range(0, 6, 'percent', 0.5),
   chipCarryYd: range(1, 40, 'yards'),
   chipRollYd: range(0, 60, 'yards'),
   frontYd: range(0, 400, 'yards'),

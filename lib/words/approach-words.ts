@@ -1,4 +1,5 @@
-import { amount, amountParts, elevationWords } from '@/lib/format/amounts';
+import type { ApproachPlan } from '@/lib/data/records';
+import { amount, amountParts, dotted, elevationWords, slopeWords } from '@/lib/format/amounts';
 import type { ApproachAdvice, ApproachShot } from '@/lib/golf/approach';
 import type { Units } from '@/lib/golf/units';
 
@@ -27,4 +28,20 @@ export function describeArc(plan: ApproachShot & ApproachAdvice, units: Units): 
     `and rolls ${yards(plan.rollYd)}. The green starts at ${yards(plan.frontYd)}`,
     `and the pin is at ${yards(plan.pinYd)}. ${elevationWords(plan.elevationYd, units)}.`,
   ].join(' ');
+}
+
+export function summarizeApproach(
+  plan: ApproachPlan,
+  units: Units,
+): { result: string; shot: string } {
+  const yards = (value: number): string => amount(value, 'yards', units);
+  return {
+    result: dotted(approachHeadline(plan, units), plan.outOfRange && 'Out of range'),
+    shot: dotted(
+      `pin ${yards(plan.pinYd)}`,
+      plan.elevationYd !== 0 && elevationWords(plan.elevationYd, units),
+      plan.slopePct !== 0 && `green ${slopeWords(plan.slopePct)}`,
+      `land it at ${yards(plan.landAtYd)}`,
+    ),
+  };
 }

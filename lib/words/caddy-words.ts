@@ -1,4 +1,5 @@
 import type { Advice } from '@/lib/caddy/contract';
+import type { AiConsult } from '@/lib/data/records';
 import { amount, amountParts, dotted, elevationWords, signed } from '@/lib/format/amounts';
 import type {
   Lie,
@@ -26,6 +27,13 @@ export const WIND_WORDS: Record<WindDirection, string> = {
   tail_left: 'Helping, off the left',
   left: 'From the left',
   head_left: 'Into you, off the left',
+};
+
+const CONSULT_STATUS: Record<AiConsult['status'], string> = {
+  draft: 'Draft',
+  pending: 'Waiting for the caddy',
+  answered: 'Answered',
+  failed: 'Failed',
 };
 
 const IMPERIAL_FIGURE =
@@ -78,4 +86,14 @@ export function inGolfersUnits(advice: string, units: Units): string {
       return lead + amount(Number(to ?? from), measure, units);
     },
   );
+}
+
+export function summarizeConsult(
+  consult: AiConsult,
+  units: Units,
+): { result: string; shot: string } {
+  return {
+    result: dotted(CONSULT_STATUS[consult.status], consult.bagClub?.name),
+    shot: shotSummary(consult, units),
+  };
 }

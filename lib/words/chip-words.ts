@@ -1,4 +1,7 @@
+import type { ChipPlan } from '@/lib/data/records';
+import { amount, dotted, slopeWords } from '@/lib/format/amounts';
 import type { Technique } from '@/lib/golf/chip';
+import type { Units } from '@/lib/golf/units';
 
 export const OUTSIDE_RULE_MESSAGE = 'Outside Rule of 12; nearest club';
 
@@ -31,3 +34,15 @@ export const TECHNIQUE_CARDS: Record<Technique, { name: string; idea: string; ti
     ],
   },
 };
+
+export function summarizeChip(chip: ChipPlan, units: Units): { result: string; shot: string } {
+  const yards = (value: number): string => amount(value, 'yards', units);
+  return {
+    result: dotted(chip.club, TECHNIQUE_CARDS[chip.technique].name),
+    shot: dotted(
+      `carry ${yards(chip.carryYd)}`,
+      `roll ${yards(chip.rollYd)}`,
+      chip.slopePct !== 0 && slopeWords(chip.slopePct),
+    ),
+  };
+}

@@ -1,4 +1,5 @@
-import { amount, dotted, withHalves } from '@/lib/format/amounts';
+import type { PuttReading } from '@/lib/data/records';
+import { amount, dotted, slopeWords, withHalves } from '@/lib/format/amounts';
 import {
   breakAtStimp,
   CUP_WIDTH_IN,
@@ -104,4 +105,16 @@ function breakAmount(inches: number, units: Units): string {
 
 function counted(count: number, noun: string): string {
   return `${withHalves(count)}\u00A0${noun}${count > 1 ? 's' : ''}`;
+}
+
+export function summarizePutt(putt: PuttReading, units: Units): { result: string; shot: string } {
+  return {
+    result: aimHeadline(putt, units),
+    shot: dotted(
+      amount(putt.measuredFt, 'feet', units),
+      putt.slopePct !== 0 && slopeWords(putt.slopePct),
+      `plays ${amount(putt.adjustedFt, 'feet', units)}`,
+      `stimp ${putt.stimp}`,
+    ),
+  };
 }

@@ -2,11 +2,11 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
 import type { Scroller } from '@/components/ui/layout/field-scroll';
 import { useViewport } from '@/components/ui/layout/use-viewport';
 import { AppText } from '@/components/ui/text/app-text';
 import { space } from '@/constants/theme';
+import { useStableCallback } from '@/lib/use-stable-callback';
 
 import { optionColor, OptionTile } from './option-tile';
 import type { ChoiceProps } from './segmented';

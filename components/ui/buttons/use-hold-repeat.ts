@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { PressableProps } from 'react-native';
 
-import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
+import { useStableCallback } from '@/lib/use-stable-callback';
 
 const REPEAT_AFTER_MS = 300;
 const REPEAT_MS = 70;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/ui/buttons/icon-button';
 import { AppText } from '@/components/ui/text/app-text';
 import { Icon } from '@/components/ui/text/icon';
-import { CORNER, colors, space } from '@/constants/theme';
+import { colors, CORNER, space } from '@/constants/theme';
 
 import { useAnnouncement } from './use-announcement';
 
@@ -16,9 +17,10 @@ interface NoticeProps {
   tone: keyof typeof TONES;
   /** With none, nothing shows. */
   text: string | undefined;
+  onDismiss?: () => void;
 }
 
-export function Notice({ tone, text }: NoticeProps): ReactElement | null {
+export function Notice({ tone, text, onDismiss }: NoticeProps): ReactElement | null {
   const { icon, color, backgroundColor } = TONES[tone];
   useAnnouncement(tone === 'error' ? text : undefined);
   if (!text) return null;
@@ -33,6 +35,9 @@ export function Notice({ tone, text }: NoticeProps): ReactElement | null {
       <AppText variant="small" color={color} style={styles.text}>
         {text}
       </AppText>
+      {onDismiss && (
+        <IconButton icon="x" label="Dismiss" style={styles.dismiss} onPress={onDismiss} />
+      )}
     </View>
   );
 }
@@ -40,4 +45,5 @@ export function Notice({ tone, text }: NoticeProps): ReactElement | null {
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.sm, padding: 12, borderRadius: CORNER },
   text: { flex: 1 },
+  dismiss: { alignSelf: 'flex-start', margin: -12, marginLeft: 0 },
 });

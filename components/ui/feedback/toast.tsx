@@ -6,11 +6,13 @@ import { create } from 'zustand';
 
 import { AppText } from '@/components/ui/text/app-text';
 import { Icon } from '@/components/ui/text/icon';
-import { CORNER, colors, space, TOUCH_SIZE } from '@/constants/theme';
+import { colors, CORNER, space, TOUCH_SIZE } from '@/constants/theme';
 
 import { useAnnouncement } from './use-announcement';
 
 const SHOWN_MS = 1800;
+/** Clears the tab bar and a page's buttons. */
+const ABOVE_BUTTONS = 134;
 
 const useToast = create<{ shown: { text: string } | null }>(() => ({ shown: null }));
 
@@ -22,7 +24,7 @@ export function confirmDone(text: string): void {
 
 export function Toast(): ReactElement {
   const { shown } = useToast();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   useAnnouncement(shown?.text);
 
   useEffect(() => {
@@ -32,7 +34,11 @@ export function Toast(): ReactElement {
   }, [shown]);
 
   return (
-    <View role="status" aria-live="polite" style={[styles.lane, { top }]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.lane, { bottom: bottom + ABOVE_BUTTONS }]}
+    >
       {shown && (
         <View style={styles.toast}>
           <Icon name="check" color={colors.card} />
@@ -46,16 +52,15 @@ export function Toast(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  lane: { position: 'absolute', left: 12, right: 12, pointerEvents: 'none' },
+  lane: { position: 'absolute', left: 12, right: 12, alignItems: 'center', pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: TOUCH_SIZE + space.xs,
-    marginTop: space.xs,
+    minHeight: TOUCH_SIZE,
     paddingHorizontal: space.md,
     borderRadius: CORNER,
     backgroundColor: colors.pine,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Tappable } from '@/components/ui/buttons/tappable';
-import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
 import { AppText } from '@/components/ui/text/app-text';
 import { Icon } from '@/components/ui/text/icon';
 import { colors, space } from '@/constants/theme';
 import { directionWord, type Directions } from '@/lib/format/amounts';
 import { isValid, type Entry } from '@/lib/forms/entry';
+import { useStableCallback } from '@/lib/use-stable-callback';
 
 interface DirectionToggleProps {
   name: string;

@@ -2,7 +2,6 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { optionColor, OptionTile } from '@/components/ui/buttons/option-tile';
-import { useStableCallback } from '@/components/ui/hooks/use-stable-callback';
 import { Row } from '@/components/ui/layout/row';
 import { useViewport } from '@/components/ui/layout/use-viewport';
 import { AppText } from '@/components/ui/text/app-text';
@@ -11,6 +10,7 @@ import { colors, serif, space, TOUCH_SIZE } from '@/constants/theme';
 import { directionWord, withHalves, withUnit, type Directions } from '@/lib/format/amounts';
 import { isValid, thumbValues } from '@/lib/forms/entry';
 import { toShown, type Unit } from '@/lib/golf/units';
+import { useStableCallback } from '@/lib/use-stable-callback';
 
 import { BareInput } from './bare-input';
 import { DirectionToggle } from './direction-toggle';

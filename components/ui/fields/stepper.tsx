@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/buttons/icon-button';
 import { useHoldRepeat } from '@/components/ui/buttons/use-hold-repeat';
 import { useViewport } from '@/components/ui/layout/use-viewport';
 import { AppText } from '@/components/ui/text/app-text';
-import { CORNER, colors, serif, space, TOUCH_SIZE } from '@/constants/theme';
+import { colors, CORNER, serif, space, TOUCH_SIZE } from '@/constants/theme';
 import { isValid, stepFrom } from '@/lib/forms/entry';
 
 import { BareInput } from './bare-input';
@@ -20,13 +20,14 @@ const STRIDE = { steps: 5, afterRepeats: 10, fromSteps: 150 };
 /** A number between two buttons that repeat while held. Tap the number to type it. */
 export function Stepper(props: NumberFieldProps): ReactElement {
   const { label, range, value, directions, onChange } = props;
-  const { name, units, unit, input, problem } = useNumberField(props);
+  const { name, units, unit, number, input, problem } = useNumberField(props);
   const { fontScale } = useViewport();
 
   function step(direction: number, repeats: number): void {
+    if (number === undefined) return;
     const isLongRange = (range.max - range.min) / range.step[units] > STRIDE.fromSteps;
     const steps = isLongRange && repeats > STRIDE.afterRepeats ? STRIDE.steps : 1;
-    onChange(stepFrom(value, direction * steps, range, units), 'thumb');
+    onChange(stepFrom(number, direction * steps, range, units), 'thumb');
   }
   const down = useHoldRepeat((repeats) => step(-1, repeats));
   const up = useHoldRepeat((repeats) => step(1, repeats));
@@ -38,6 +39,7 @@ export function Stepper(props: NumberFieldProps): ReactElement {
           <IconButton
             label={`Decrease ${name}`}
             icon={directions ? 'arrow-down' : 'minus'}
+            repeats
             style={styles.button}
             {...down}
           />
@@ -57,6 +59,7 @@ export function Stepper(props: NumberFieldProps): ReactElement {
           <IconButton
             label={`Increase ${name}`}
             icon={directions ? 'arrow-up' : 'plus'}
+            repeats
             style={styles.button}
             {...up}
           />

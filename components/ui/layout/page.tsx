@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { Dimensions, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,9 +16,9 @@ const CHROME_HEIGHT = 184;
 
 const BodyHeight = createContext(0);
 
-interface PageProps {
+export interface PageProps {
   title: string;
-  hasBack?: boolean;
+  onBack?: () => void;
   /** Beside the title. */
   accessory?: ReactNode;
   /** Stays in view while the rest scrolls. */
@@ -35,8 +34,7 @@ interface PageProps {
 }
 
 export function Page(props: PageProps): ReactElement {
-  const { title, hasBack, accessory, pinned, actions, problem, isList, scroller, children } = props;
-  const navigation = useNavigation();
+  const { title, onBack, accessory, pinned, actions, problem, isList, scroller, children } = props;
   const { top, bottom } = useSafeAreaInsets();
   const { isLargeType } = useViewport();
   const [bodyHeight, setBodyHeight] = useState(
@@ -47,13 +45,8 @@ export function Page(props: PageProps): ReactElement {
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
       <Row style={[styles.header, { marginTop: top }]}>
         <View style={styles.lead}>
-          {hasBack && (
-            <IconButton
-              label="Back"
-              icon="arrow-left"
-              style={styles.back}
-              onPress={() => navigation.goBack()}
-            />
+          {onBack && (
+            <IconButton label="Back" icon="arrow-left" style={styles.back} onPress={onBack} />
           )}
           <AppText variant="title" role="heading" aria-level={1}>
             {title}

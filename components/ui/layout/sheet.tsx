@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TapShield } from '@/components/ui/buttons/tap-shield';
 import { Notice } from '@/components/ui/feedback/notice';
 import { AppText } from '@/components/ui/text/app-text';
-import { COLUMN_WIDTH, colors, space } from '@/constants/theme';
+import { colors, COLUMN_WIDTH, space } from '@/constants/theme';
 
 import { FieldScroll } from './field-scroll';
 import { Row } from './row';
@@ -50,6 +51,7 @@ export function Sheet(props: SheetProps): ReactElement {
           onPress={holdsOpen ? undefined : onClose}
         />
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }
