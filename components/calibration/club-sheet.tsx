@@ -12,7 +12,7 @@ import { useWrite } from '@/components/ui/hooks/use-write';
 import { Sheet } from '@/components/ui/layout/sheet';
 import { saveClub } from '@/lib/data/clubs';
 import { useUnits } from '@/lib/data/profile';
-import { clubProblems, clubValues, type ClubValues } from '@/lib/forms/calibration-forms';
+import { clubProblems, clubValues, type ClubValues } from '@/lib/forms/club-form';
 import { isValid, thumbValues } from '@/lib/forms/entry';
 import type { Club } from '@/lib/golf/bag';
 import { standardClubName } from '@/lib/golf/chip';

@@ -9,8 +9,8 @@ import { Pair } from '@/components/ui/layout/pair';
 import { Section } from '@/components/ui/layout/section';
 import { AppText } from '@/components/ui/text/app-text';
 import { savePutter, useProfile } from '@/lib/data/profile';
-import { PUTTER_LABELS, putterValues, type PutterValues } from '@/lib/forms/calibration-forms';
 import { resolveEntries } from '@/lib/forms/entry';
+import { PUTTER_LABELS, putterValues, type PutterValues } from '@/lib/forms/putter-form';
 import { RANGES } from '@/lib/golf/ranges';
 
 export function PutterSection(): ReactElement {
