@@ -5,7 +5,7 @@ import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -51,7 +51,12 @@ export function GolfCaddy(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, backgroundColor: colors.recess },
+  window: {
+    flex: 1,
+    backgroundColor: colors.recess,
+    // A right-to-left language would mirror the controls, but not the green. Left must stay left.
+    ...Platform.select({ native: { direction: 'ltr' } as const }),
+  },
   column: {
     flex: 1,
     alignSelf: 'center',

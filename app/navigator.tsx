@@ -49,7 +49,7 @@ export function Navigator(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     // Dismissing the keyboard blurs the field, which checks and keeps what was typed.
-    <NavigationContainer theme={THEME} onStateChange={() => Keyboard.dismiss()}>
+    <NavigationContainer theme={THEME} direction="ltr" onStateChange={() => Keyboard.dismiss()}>
       <Tabs.Navigator
         backBehavior="history"
         tabBar={(props) => (
