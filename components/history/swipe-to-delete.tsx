@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { SCROLLS_VERTICALLY } from '@/components/ui/platform-props';
+import { useSidewaysPan } from '@/components/ui/hooks/use-sideways-pan';
 import { Icon } from '@/components/ui/text/icon';
 import { colors, GLIDE_MS } from '@/constants/theme';
 import { useStableCallback } from '@/lib/use-stable-callback';
@@ -32,9 +32,7 @@ export function SwipeToDelete({
     if (!end.canceled && end.translationX < -CUE_WIDTH / 2) onDelete();
     offset.set(withTiming(0, { duration: GLIDE_MS }));
   });
-  const gesture = usePanGesture({
-    runOnJS: true,
-    ...SCROLLS_VERTICALLY,
+  const gesture = useSidewaysPan({
     activeOffsetX: -SLOP,
     failOffsetY: [-SLOP, SLOP],
     onActivate: onSwipeStart,
