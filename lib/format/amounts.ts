@@ -8,6 +8,7 @@ const ANSWER_PRECISION: Record<Measure, Record<Units, number>> = {
   inches: { imperial: 0.5, metric: 1 },
   mph: { imperial: 1, metric: 1 },
   percent: { imperial: 0.01, metric: 0.01 },
+  steps: { imperial: 0.5, metric: 0.5 },
   count: { imperial: 0.01, metric: 0.01 },
 };
 

@@ -1,5 +1,5 @@
 import { RANGES } from '@/lib/golf/ranges';
-import { toShown, unitOf, UNIT_SYSTEMS } from '@/lib/golf/units';
+import { toShown, UNIT_SYSTEMS, unitOf } from '@/lib/golf/units';
 
 import { lengthProblem, readTyped, stepFrom, thumbValues } from './entry';
 
@@ -53,7 +53,8 @@ test.each([
     '.',
     '--2',
     '1 2',
-    '12 m',
+    '12 mph',
+    '6 steps',
     '2²',
     '11/2',
     'Infinity',
@@ -63,6 +64,23 @@ test.each([
     text,
     problem: expect.stringContaining(message),
   });
+});
+
+test.each([
+  ['30 ft', 'elevationYd', 10],
+  ['-30 feet', 'elevationYd', -10],
+  ['91.44 m', 'pinYd', 100],
+  ['100 yds', 'pinYd', 100],
+  ['2 ft', 'breakIn', 24],
+  ['25,4 centimetres', 'breakIn', 10],
+  ['30"', 'stepLengthFt', 2.5],
+  ['2\'6"', 'stepLengthFt', 2.5],
+  ['2 ft 6 in', 'stepLengthFt', 2.5],
+  ['76.2cm', 'stepLengthFt', 2.5],
+  ['16.09344 km/h', 'windMph', 10],
+  ['10 MPH', 'windMph', 10],
+])('%j as %s is stored as %d, whichever units are showing', (text, field, stored) => {
+  for (const units of UNIT_SYSTEMS) expect(readTyped(text, RANGES[field], units)).toBe(stored);
 });
 
 test('a number with no sign keeps the direction showing, and a sign overrides it', () => {

@@ -24,7 +24,7 @@ export function isValid(entry: Entry): entry is number {
 /** Reads typed text. In a signed field, a number typed with no sign takes `direction`. */
 export function readTyped(text: string, range: Range, units: Units, direction = 1): Entry {
   const unit = unitOf(range.measure, units);
-  const parsed = parseNumber(text, unit);
+  const parsed = parseNumber(text, range.measure, units);
   if ('problem' in parsed) return { text, problem: parsed.problem };
 
   const shown = parsed.isSigned ? parsed.value : settle(parsed.value * direction);

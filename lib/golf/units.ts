@@ -3,7 +3,7 @@ import { roundTo, settle } from './rounding';
 export const UNIT_SYSTEMS = ['imperial', 'metric'] as const;
 export type Units = (typeof UNIT_SYSTEMS)[number];
 
-export type Measure = 'yards' | 'feet' | 'inches' | 'mph' | 'percent' | 'count';
+export type Measure = 'yards' | 'feet' | 'inches' | 'mph' | 'percent' | 'steps' | 'count';
 
 export interface Unit {
   symbol: string;
@@ -19,10 +19,16 @@ const METERS = ['meter', 'meters', 'metre', 'metres'];
 
 const IMPERIAL: Record<Measure, Unit> = {
   yards: { symbol: 'yd', factor: 1, precision: 0.01, spellings: ['y', 'yds', 'yard', 'yards'] },
-  feet: { symbol: 'ft', factor: 1, precision: 0.01, spellings: ["'", '’', 'foot', 'feet'] },
-  inches: { symbol: 'in', factor: 1, precision: 0.01, spellings: ['"', '”', 'inch', 'inches'] },
+  feet: { symbol: 'ft', factor: 1, precision: 0.01, spellings: ["'", '’', '′', 'foot', 'feet'] },
+  inches: {
+    symbol: 'in',
+    factor: 1,
+    precision: 0.01,
+    spellings: ['"', '”', '″', 'inch', 'inches'],
+  },
   mph: { symbol: 'mph', factor: 1, precision: 0.01, spellings: [] },
   percent: { symbol: '%', factor: 1, precision: 0.01, spellings: ['percent'] },
+  steps: { symbol: '', factor: 1, precision: 0.01, spellings: ['step', 'steps', 'pace', 'paces'] },
   count: { symbol: '', factor: 1, precision: 0.01, spellings: [] },
 };
 
@@ -30,12 +36,32 @@ const METRIC: Record<Measure, Unit> = {
   ...IMPERIAL,
   yards: { symbol: 'm', factor: 0.9144, precision: 0.1, spellings: METERS },
   feet: { symbol: 'm', factor: 0.3048, precision: 0.01, spellings: METERS },
-  inches: { symbol: 'cm', factor: 2.54, precision: 0.1, spellings: [] },
-  mph: { symbol: 'km/h', factor: 1.609344, precision: 0.1, spellings: ['kph', 'kmh'] },
+  inches: {
+    symbol: 'cm',
+    factor: 2.54,
+    precision: 0.1,
+    spellings: METERS.map((name) => `centi${name}`),
+  },
+  mph: { symbol: 'km/h', factor: 1.609344, precision: 0.1, spellings: ['kph', 'kmh', 'kmph'] },
 };
 
 export function unitOf(measure: Measure, units: Units): Unit {
   return (units === 'metric' ? METRIC : IMPERIAL)[measure];
+}
+
+const INCHES_IN: Partial<Record<Measure, number>> = { yards: 36, feet: 12, inches: 1 };
+
+/** How many stored units of `measure` one `name` makes. Undefined where it measures something else. */
+export function sizeOf(name: string, measure: Measure): number | undefined {
+  const inches = INCHES_IN[measure];
+  const alike: Measure[] = inches ? [measure, 'yards', 'feet', 'inches'] : [measure];
+  for (const each of alike) {
+    const unit = [IMPERIAL[each], METRIC[each]].find(
+      ({ symbol, spellings }) => symbol === name || spellings.includes(name),
+    );
+    if (unit) return (INCHES_IN[each] ?? 1) / (inches ?? 1) / unit.factor;
+  }
+  return undefined;
 }
 
 /** A stored number as the golfer sees it. */
