@@ -63,3 +63,13 @@ test('a row tells shots apart by their slope', async () => {
   expect(screen.getByLabelText(/^Putt .* 3% downhill/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Approach .* 1% downhill/)).toBeOnTheScreen();
 });
+
+test('only the Delete action deletes, and TalkBack’s click opens a row', async () => {
+  await tap('History');
+  const row = await screen.findByLabelText(/^Chip ·/);
+  await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  expect(screen.queryByText('Delete this read?')).toBeNull();
+
+  await fireEvent(row, 'click', { nativeEvent: {} });
+  expect(await screen.findByText(/^Editing/)).toBeOnTheScreen();
+});

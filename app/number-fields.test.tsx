@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useProfile } from '@/lib/data/profile';
 import { freshInstall } from '@/test-support/fresh-data';
@@ -19,17 +20,42 @@ beforeEach(async () => {
   await tap(/^Putt Calculator/);
 });
 
-test('a drag on the strip chooses, and the strip’s own scrolling does not', async () => {
-  const strip = screen.getAllByLabelText('Steps').find((node) => node.props.horizontal);
-  const scrollTo = (stop) =>
-    fireEvent.scroll(strip, { nativeEvent: { contentOffset: { x: stop * 102, y: 0 } } });
+const strip = () =>
+  screen.getAllByLabelText('Steps', { hidden: true }).find((node) => node.props.horizontal);
+const scrollTo = (x) => fireEvent.scroll(strip(), { nativeEvent: { contentOffset: { x, y: 0 } } });
+const tileOffset = (name) =>
+  StyleSheet.flatten(screen.getByRole('radio', { name }).props.style).left;
 
-  await scrollTo(3);
+test('a drag on the strip chooses, and the strip’s own scrolling does not', async () => {
+  const atEight = tileOffset('8') - tileOffset('0.5');
+  await scrollTo(300);
   expect(field('Steps')).toHaveDisplayValue('5');
-  await fireEvent(strip, 'scrollBeginDrag');
-  await fireEvent(strip, 'touchCancel');
-  await scrollTo(19);
-  expect(field('Steps')).toHaveDisplayValue('10');
+  await fireEvent(strip(), 'scrollBeginDrag');
+  await fireEvent(strip(), 'touchCancel');
+  await scrollTo(atEight);
+  expect(field('Steps')).toHaveDisplayValue('8');
+});
+
+test('a drag that never reports its end does not overwrite what is typed next', async () => {
+  await fireEvent(strip(), 'scrollBeginDrag');
+  await type({ Steps: 12 });
+  await scrollTo(300);
+  expect(field('Steps')).toHaveDisplayValue('12');
+});
+
+test('a fling stops choosing once a button is pressed', async () => {
+  await fireEvent(strip(), 'scrollBeginDrag');
+  await scrollTo(300);
+  await tap('Next putt');
+  await scrollTo(2000);
+  expect(field('Steps')).toHaveDisplayValue('5');
+});
+
+test('on Android a number takes touches only once a tap has focused it', async () => {
+  const covers = () => screen.queryAllByTestId('focus-Steps');
+  expect(covers()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  await fireEvent(field('Steps'), 'focus');
+  expect(covers()).toHaveLength(0);
 });
 
 test('bad input hides the answer at once, and explains itself on blur', async () => {

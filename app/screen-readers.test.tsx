@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { freshInstall } from '@/test-support/fresh-data';
-import { choose, launch, openTab, tap } from '@/test-support/screen';
+import { choose, field, launch, openTab, tap, type } from '@/test-support/screen';
 
 beforeEach(async () => {
   freshInstall();
@@ -15,6 +15,7 @@ afterEach(() => jest.useRealTimers());
 test('the answer is announced: by VoiceOver on iOS, and as a live region on Android', async () => {
   await choose('2 in');
   expect(screen.getByTestId('answer')).toHaveProp('aria-live', 'polite');
+  expect(screen.getByTestId('answer')).toHaveProp('collapsable', false);
   if (Platform.OS !== 'ios') return;
   await waitFor(
     () =>
@@ -41,4 +42,24 @@ test('VoiceOver hears no answer from a covered form or a tab out of sight', asyn
   await choose('Meters');
   await settle();
   expect(heard()).toEqual(Platform.OS === 'ios' ? ['3 in right. 1 in outside right edge'] : []);
+});
+
+test('an error and its cause are each inside a live region that Android keeps whole', async () => {
+  await type({ Steps: 99 });
+  for (const text of ['Check the steps', 'Enter 0.5 to 40']) {
+    expect(screen.getByText(text).parent.props).toMatchObject({
+      'aria-live': 'polite',
+      collapsable: false,
+    });
+  }
+});
+
+test.each([
+  ['VoiceOver’s escape gesture', () => fireEvent(field('Stimp'), 'accessibilityEscape')],
+  ['its Close button', () => tap('Close')],
+])('a sheet that cannot be finished is left by %s', async (_, leave) => {
+  await tap('Stimp 10');
+  await type({ Stimp: 99 });
+  await leave();
+  expect(screen.queryByText('Green speed')).toBeNull();
 });

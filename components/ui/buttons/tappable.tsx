@@ -8,6 +8,7 @@ import {
   type ViewProps,
 } from 'react-native';
 
+import { stopSliding } from '@/components/ui/fields/stop-sliding';
 import { PRESS_TIMING } from '@/components/ui/platform-props';
 import { TOUCH_SIZE } from '@/constants/theme';
 
@@ -30,6 +31,7 @@ export function Tappable(props: TappableProps): ReactElement {
   function press(event: GestureResponderEvent): void {
     // A phone leaves the field focused, and its text unchecked.
     Keyboard.dismiss();
+    stopSliding();
     if (!repeats && role === 'button') shieldSpot(event);
     onPress?.(event);
   }

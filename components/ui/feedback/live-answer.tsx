@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
-import { useAnnouncement } from './use-announcement';
+import { LiveRegion } from './live-region';
 
 /** An answer that screen readers hear each time it changes. */
-export function LiveAnswer({ spoken, ...view }: ViewProps & { spoken: string }): ReactElement {
-  useAnnouncement(spoken);
-  return <View aria-live="polite" testID="answer" {...view} />;
+export function LiveAnswer(props: ViewProps & { spoken: string }): ReactElement {
+  return <LiveRegion testID="answer" {...props} />;
 }

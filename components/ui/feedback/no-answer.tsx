@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/text/app-text';
-import { CORNER, colors, space } from '@/constants/theme';
+import { colors, CORNER, space } from '@/constants/theme';
 
-import { useAnnouncement } from './use-announcement';
+import { LiveRegion } from './live-region';
 
 interface NoAnswerProps {
   problem: string;
@@ -13,13 +13,12 @@ interface NoAnswerProps {
 }
 
 export function NoAnswer({ problem, height }: NoAnswerProps): ReactElement {
-  useAnnouncement(problem);
   return (
-    <View aria-live="polite" testID="no-answer" style={[styles.panel, { minHeight: height }]}>
+    <LiveRegion spoken={problem} testID="no-answer" style={[styles.panel, { minHeight: height }]}>
       <AppText variant="heading" color={colors.error} style={styles.text}>
         {problem}
       </AppText>
-    </View>
+    </LiveRegion>
   );
 }
 

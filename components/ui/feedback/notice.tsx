@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/buttons/icon-button';
 import { AppText } from '@/components/ui/text/app-text';
 import { Icon } from '@/components/ui/text/icon';
 import { colors, CORNER, space } from '@/constants/theme';
 
-import { useAnnouncement } from './use-announcement';
+import { LiveRegion } from './live-region';
 
 const TONES = {
   error: { icon: 'alert-circle', color: colors.error, backgroundColor: colors.errorWash },
@@ -22,13 +22,12 @@ interface NoticeProps {
 
 export function Notice({ tone, text, onDismiss }: NoticeProps): ReactElement | null {
   const { icon, color, backgroundColor } = TONES[tone];
-  useAnnouncement(tone === 'error' ? text : undefined);
   if (!text) return null;
 
   return (
-    <View
+    <LiveRegion
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      spoken={tone === 'error' ? text : undefined}
       style={[styles.notice, { backgroundColor }]}
     >
       <Icon name={icon} color={color} />
@@ -38,7 +37,7 @@ export function Notice({ tone, text, onDismiss }: NoticeProps): ReactElement | n
       {onDismiss && (
         <IconButton icon="x" label="Dismiss" style={styles.dismiss} onPress={onDismiss} />
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/text/app-text';
 import { Icon } from '@/components/ui/text/icon';
 import { colors, CORNER, space, TOUCH_SIZE } from '@/constants/theme';
 
-import { useAnnouncement } from './use-announcement';
+import { LiveRegion } from './live-region';
 
 const SHOWN_MS = 1800;
 /** Clears the tab bar and a page's buttons. */
@@ -25,7 +25,6 @@ export function confirmDone(text: string): void {
 export function Toast(): ReactElement {
   const { shown } = useToast();
   const { bottom } = useSafeAreaInsets();
-  useAnnouncement(shown?.text);
 
   useEffect(() => {
     if (!shown) return;
@@ -34,9 +33,9 @@ export function Toast(): ReactElement {
   }, [shown]);
 
   return (
-    <View
+    <LiveRegion
       role="status"
-      aria-live="polite"
+      spoken={shown?.text}
       style={[styles.lane, { bottom: bottom + ABOVE_BUTTONS }]}
     >
       {shown && (
@@ -47,7 +46,7 @@ export function Toast(): ReactElement {
           </AppText>
         </View>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

@@ -8,6 +8,8 @@ import type { Range } from '@/lib/golf/ranges';
 import { toShown, unitOf, type Unit, type Units } from '@/lib/golf/units';
 import { useStableCallback } from '@/lib/use-stable-callback';
 
+import { stopSliding } from './stop-sliding';
+
 /** A phone may never blur the field, so a pause in the typing also shows what is wrong. */
 const PAUSE_MS = 1500;
 
@@ -62,6 +64,7 @@ export function useNumberField(props: NumberFieldProps): NumberField {
   }, [typed]);
 
   const onChangeText = useStableCallback((text: string) => {
+    stopSliding();
     const lastGood = isFocused ? typed.lastGood : number;
     // Phone keypads have no minus key, so a number with no sign keeps the direction.
     const entry = readTyped(text, range, units, (lastGood ?? 0) < 0 ? -1 : 1);

@@ -3,10 +3,14 @@ import type { ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Scroller } from '@/components/ui/layout/field-scroll';
+import { useStableCallback } from '@/lib/use-stable-callback';
+
+import { useOnStopSliding } from './stop-sliding';
 
 /** With no scrolling for this long after the finger lifts, a fling is over. */
 const REST_MS = 150;
 const STRIDE_STOPS = 4;
+const LET_GO = { touch: false, drag: false, fling: false };
 
 interface SlideOptions {
   /** The distance from one stop to the next. */
@@ -33,11 +37,13 @@ export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide 
   const [isSliding, setSliding] = useState(false);
   const animated = !useReducedMotion();
   // Phones cancel the touch once a drag begins, and browsers report no drags, so both are tracked.
-  const grip = useRef({ touch: false, drag: false, fling: false, lastStop: nearMiddle });
+  const grip = useRef({ ...LET_GO, lastStop: nearMiddle });
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
     if (isSliding || chosen === null) return;
+    // Android never reports the end of a canceled drag, and this scroll must not pass for one.
+    Object.assign(grip.current, LET_GO);
     // Scrolling forces a layout, so it waits for the frame and lets the answer go first.
     const frame = requestAnimationFrame(() =>
       scroller.current?.scrollTo({ x: chosen * pitch, animated }),
@@ -45,11 +51,12 @@ export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide 
     return () => cancelAnimationFrame(frame);
   }, [chosen, pitch, isSliding, animated]);
 
-  function release(): void {
+  const release = useStableCallback(() => {
     clearTimeout(restTimer.current);
-    grip.current.fling = false;
-    setSliding(false);
-  }
+    if (grip.current.fling) setSliding(false);
+    Object.assign(grip.current, LET_GO);
+  });
+  useOnStopSliding(release);
 
   function awaitRest(): void {
     clearTimeout(restTimer.current);

@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@/components/ui/buttons/icon-button';
 import { TapShield } from '@/components/ui/buttons/tap-shield';
 import { Notice } from '@/components/ui/feedback/notice';
 import { AppText } from '@/components/ui/text/app-text';
-import { colors, COLUMN_WIDTH, space } from '@/constants/theme';
+import { colors, COLUMN_WIDTH, space, TOUCH_SIZE } from '@/constants/theme';
 
 import { FieldScroll } from './field-scroll';
 import { Row } from './row';
@@ -34,15 +35,20 @@ export function Sheet(props: SheetProps): ReactElement {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.sheet, { paddingBottom: bottom + space.md }]}>
+        <View
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: bottom + space.md }]}
+        >
           <FieldScroll>
-            <AppText variant="figure" role="heading" aria-level={2}>
+            <AppText variant="figure" role="heading" aria-level={2} style={styles.title}>
               {title}
             </AppText>
             {children}
             <Notice tone="error" text={problem} />
           </FieldScroll>
           <Row style={styles.actions}>{actions}</Row>
+          <IconButton icon="x" label="Close" style={styles.close} onPress={onClose} />
         </View>
         <Pressable
           aria-hidden
@@ -68,6 +74,14 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     borderTopLeftRadius: space.lg,
     borderTopRightRadius: space.lg,
+    backgroundColor: colors.page,
+  },
+  title: { marginRight: TOUCH_SIZE },
+  close: {
+    position: 'absolute',
+    top: 12,
+    right: space.sm,
+    borderRadius: TOUCH_SIZE / 2,
     backgroundColor: colors.page,
   },
   actions: { paddingHorizontal: space.md, paddingTop: space.sm, rowGap: space.sm },
