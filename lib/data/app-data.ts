@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { failInterruptedConsults } from './consults';
-import { onWriteElsewhere } from './other-tabs';
+import { announceErase, onEraseElsewhere, onWriteElsewhere } from './other-tabs';
 import { loadProfile } from './profile';
 import { loadRecords, useRecords } from './record-store';
 import { storage } from './storage';
@@ -13,17 +13,23 @@ export const useEraseCount = create(() => 0);
 export async function openData(): Promise<void> {
   await loadProfile();
   onWriteElsewhere(() => void reloadData());
+  onEraseElsewhere(() => void reloadData().then(countErase));
   void failInterruptedConsults();
 }
 
 export async function deleteAllData(): Promise<void> {
   // After a failure too, the screens show what is really left.
   await storage.erase().finally(reloadData);
-  useEraseCount.setState((count) => count + 1);
+  countErase();
+  announceErase();
 }
 
 export async function reloadData(): Promise<void> {
   await loadProfile();
   const { isLoaded, byId } = useRecords.getState();
   if (isLoaded || byId.size > 0) await loadRecords();
+}
+
+function countErase(): void {
+  useEraseCount.setState((count) => count + 1);
 }

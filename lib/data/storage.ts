@@ -1,6 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { writeLock } from './other-tabs';
+import { platformStore } from './platform-store';
 import { Repository } from './repository';
 
-export const storage = new Repository(AsyncStorage, writeLock);
+export const storage = new Repository(platformStore, writeLock);
