@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { ApproachAnswer } from '@/components/approach/approach-answer';
+import { ApproachFields } from '@/components/approach/approach-fields';
 import { StimpButton } from '@/components/green-speed/stimp-button';
 import { SaveButton } from '@/components/shot/save-button';
 import { ToolPage } from '@/components/shot/tool-page';
 import { Button } from '@/components/ui/buttons/button';
-import { Stepper } from '@/components/ui/fields/stepper';
 import { useNavigate } from '@/components/ui/hooks/use-navigate';
-import { Pair } from '@/components/ui/layout/pair';
-import { ELEVATION_DIRECTIONS, SLOPE_DIRECTIONS } from '@/lib/format/amounts';
-import { APPROACH_FORM, APPROACH_LABELS } from '@/lib/forms/approach-form';
-import { CADDY_FORM } from '@/lib/forms/caddy-form';
-import { RANGES } from '@/lib/golf/ranges';
+import { APPROACH_FORM } from '@/lib/forms/approach-form';
+import { CADDY_FORM, fromApproach } from '@/lib/forms/caddy-form';
+import type { GreenDistances } from '@/lib/golf/approach';
 import { handOver } from '@/lib/shot/requests';
 import { useShot } from '@/lib/shot/use-shot';
 import { useStableCallback } from '@/lib/use-stable-callback';
@@ -21,12 +19,12 @@ export function ApproachScreen(): ReactElement {
   const { values, outcome, change, send } = shot;
   const navigate = useNavigate();
 
+  const movePin = (distances: GreenDistances): void =>
+    change(({ isSet }) => ({ ...distances, isSet: { ...isSet, pinYd: true } }));
+
   const askTheCaddy = useStableCallback(() => {
     if (!outcome.value) return;
-    handOver(CADDY_FORM, {
-      distanceYd: outcome.value.pinYd,
-      elevationYd: outcome.value.elevationYd,
-    });
+    handOver(CADDY_FORM, fromApproach(outcome.value, values.stimp));
     navigate('Caddy');
   });
 
@@ -35,7 +33,7 @@ export function ApproachScreen(): ReactElement {
       shot={shot}
       title="Approach"
       accessory={<StimpButton own={values.stimp} change={change} />}
-      pinned={<ApproachAnswer outcome={outcome} onMovePin={change} />}
+      pinned={<ApproachAnswer outcome={outcome} onMovePin={movePin} />}
       actions={
         <>
           <Button look="secondary" label="Next shot" onPress={() => send({ type: 'next' })} />
@@ -43,44 +41,16 @@ export function ApproachScreen(): ReactElement {
         </>
       }
     >
-      <Pair>
-        <Stepper
-          label={APPROACH_LABELS.frontYd}
-          range={RANGES.frontYd}
-          value={values.frontYd}
-          onChange={(frontYd) => change({ frontYd })}
-        />
-        <Stepper
-          label={APPROACH_LABELS.pinYd}
-          range={RANGES.pinYd}
-          value={values.pinYd}
-          onChange={(pinYd) => change({ pinYd })}
-        />
-      </Pair>
-      <Pair>
-        <Stepper
-          label={APPROACH_LABELS.elevationYd}
-          range={RANGES.elevationYd}
-          directions={ELEVATION_DIRECTIONS}
-          value={values.elevationYd}
-          onChange={(elevationYd) => change({ elevationYd })}
-        />
-        <Stepper
-          label={APPROACH_LABELS.slopePct}
-          range={RANGES.slopePct}
-          directions={SLOPE_DIRECTIONS}
-          value={values.slopePct}
-          onChange={(slopePct) => change({ slopePct })}
-        />
-      </Pair>
-      {outcome.value && (
-        <Button
-          look="link"
-          icon="message-circle"
-          label="Wind or a bad lie? Ask the AI caddy"
-          onPress={askTheCaddy}
-        />
-      )}
+      <ApproachFields values={values} change={change}>
+        {outcome.value && (
+          <Button
+            look="link"
+            icon="message-circle"
+            label="Wind or a bad lie? Ask the AI caddy"
+            onPress={askTheCaddy}
+          />
+        )}
+      </ApproachFields>
     </ToolPage>
   );
 }

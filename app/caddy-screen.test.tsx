@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { caddyService } from '@/lib/caddy/service';
 import { STAND_IN_ANSWER, standInCaddy } from '@/lib/caddy/stand-in';
 import { freshInstall, storedRecords } from '@/test-support/fresh-data';
-import { button, choose, launch, relaunch, tap } from '@/test-support/screen';
+import { button, choose, launch, openTab, relaunch, tap, type } from '@/test-support/screen';
 
 const ask = jest.spyOn(caddyService, 'ask');
 const answerWith = (switches) => ask.mockImplementation(standInCaddy(switches).ask);
@@ -80,4 +80,47 @@ test('New shot starts another record, even for the same shot', async () => {
   await screen.findByText('Answered by Stand-in');
   await tap('New shot', 'Save');
   expect(await storedRecords()).toMatchObject([{ status: 'draft' }, { status: 'answered' }]);
+});
+
+test('an answer is asked again into its record, and stays if that fails', async () => {
+  await tap('Ask', 'Accept and ask');
+  answerWith({ errorCode: 'busy' });
+  await tap('Ask again');
+  await screen.findByText(/reports busy.*earlier answer/s);
+  expect(screen.getByText(STAND_IN_ANSWER.swing)).toBeOnTheScreen();
+
+  answerWith({ plainText: 'Second thoughts.' });
+  await tap('Ask again');
+  await screen.findByText('Second thoughts.');
+  expect(await storedRecords()).toMatchObject([{ setup: 'Second thoughts.', errorCode: null }]);
+});
+
+test('the rulebook shows under a failure, and beside an answer', async () => {
+  answerWith({ errorCode: 'busy' });
+  await tap('Ask', 'Accept and ask');
+  await screen.findByText(/^From the rulebook/);
+  expect(screen.getAllByTestId(/^advice-/)).toHaveLength(4);
+
+  answerWith({});
+  await tap('Retry', 'Edit shot', 'Rulebook');
+  expect(screen.getByText(/^From the rulebook/)).toBeOnTheScreen();
+  await tap('Edit shot', 'Show answer');
+  expect(screen.getByText('Answered by Stand-in')).toBeOnTheScreen();
+});
+
+test('a lay-up says so in History, and its draft reopens on the rulebook', async () => {
+  await tap('Add club distances', 'Use the starter bag', 'Back');
+  await choose('Deep rough');
+  await type({ Distance: 180 });
+  await tap('Save');
+  await openTab('Home');
+  await tap('History', /Draft · PW lay-up · leaves 87 yd/);
+  expect(screen.getByTestId('advice-club')).toHaveTextContent(/lay up.*Your PW leaves about 87 yd/);
+  expect(ask).not.toHaveBeenCalled();
+});
+
+test('with no wind the dial reads Calm', async () => {
+  expect(screen.getByText('Calm')).toBeOnTheScreen();
+  await tap('Increase Wind speed');
+  expect(screen.getByText('Into you')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AskButton } from '@/components/caddy/ask-button';
 import { CaddyFields } from '@/components/caddy/caddy-fields';
@@ -11,8 +11,10 @@ import { ToolPage } from '@/components/shot/tool-page';
 import { Button } from '@/components/ui/buttons/button';
 import { NoAnswer } from '@/components/ui/feedback/no-answer';
 import { Covered } from '@/components/ui/layout/covered';
+import { NOT_ASKED } from '@/lib/data/schemas/ai-consult';
 import { CADDY_FORM } from '@/lib/forms/caddy-form';
 import { useShot } from '@/lib/shot/use-shot';
+import { useStableCallback } from '@/lib/use-stable-callback';
 
 const LOSES_ANSWER = 'The saved answer was given for the shot as it was. Updating drops it.';
 
@@ -28,9 +30,21 @@ export function CaddyScreen(): ReactElement {
   const isSaved = record !== null && !shot.isReopened;
   const action = record ? 'Update' : 'Save';
 
+  // The rulebook stands in front of one reply only: another shot or another question ends that.
+  const reply = `${shot.resetCount}/${record?.attemptId}`;
+  const [rulebookOver, setRulebookOver] = useState<string | null>(null);
+  const show = useStableCallback((page: 'rulebook' | 'answer') => {
+    setRulebookOver(page === 'rulebook' ? reply : null);
+    send({ type: 'show', showsResult: true });
+  });
+
   const resultPage =
-    shot.showsResult && record && consult && consult.status !== 'draft' ? (
-      <ConsultPage consult={{ ...record, ...consult }} shot={shot} asking={asking} />
+    shot.showsResult && consult ? (
+      <ConsultPage
+        consult={rulebookOver === reply ? { ...consult, ...NOT_ASKED } : consult}
+        shot={shot}
+        asking={asking}
+      />
     ) : null;
 
   return (
@@ -58,13 +72,16 @@ export function CaddyScreen(): ReactElement {
                 disabled={!consult || isSaved}
                 onPress={record ? openSheet : asking.save}
               />
+              <Button
+                look="secondary"
+                label="Rulebook"
+                disabled={!consult}
+                onPress={() => show('rulebook')}
+              />
               {consult?.status === 'answered' ? (
-                <Button
-                  label="Show answer"
-                  onPress={() => send({ type: 'show', showsResult: true })}
-                />
+                <Button label="Answer" spokenLabel="Show answer" onPress={() => show('answer')} />
               ) : (
-                <AskButton label="Ask" disabled={!consult} onPress={asking.ask} />
+                <AskButton label="Ask" isNarrow disabled={!consult} onPress={asking.ask} />
               )}
             </>
           }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CHIP_ANSWER_HEIGHT, ChipAnswer } from '@/components/chip/chip-answer';
+import { MissingClub } from '@/components/chip/missing-club';
 import { TechniqueCard } from '@/components/chip/technique-card';
 import { SaveButton } from '@/components/shot/save-button';
 import { ToolPage } from '@/components/shot/tool-page';
@@ -58,6 +59,7 @@ export function ChipScreen(): ReactElement {
         value={values.slopePct}
         onChange={(slopePct) => change({ slopePct })}
       />
+      {plan && <MissingClub ratio={plan.ratio} />}
       {plan && <TechniqueCard technique={plan.technique} />}
     </ToolPage>
   );

@@ -3,6 +3,7 @@ import { loopbackModel, MODEL_ADVICE } from '@/test-support/loopback-model';
 import { AWKWARD_TEXT, QUESTION } from '@/test-support/samples';
 
 import { expect, test } from './fixtures';
+import { emulatePhone } from './phone';
 import { writeStore } from './store';
 
 test('exactly eight fields go through the real server to a model', async ({
@@ -17,7 +18,8 @@ test('exactly eight fields go through the real server to a model', async ({
     await golfer.launch(server.url);
     await golfer.setUp();
     await golfer.useUnits('Meters');
-    await golfer.open('AI Caddy');
+    await golfer.open('Approach');
+    await golfer.tap(/Ask the AI caddy/);
     await golfer.choose('Lie', 'Rough');
     await golfer.choose('Terrain', 'Ball above feet');
     await golfer.choose('Pin position', 'Back left');
@@ -32,7 +34,7 @@ test('exactly eight fields go through the real server to a model', async ({
 
     await expect(golfer.view).toContainText('Answered by loopback-1');
     await expect(golfer.view).toContainText(MODEL_ADVICE.setup);
-    await expect(golfer.view).toContainText('The club you carry 158 m.');
+    await expect(golfer.view).toContainText(/The club you carry 173 \w+ \(158 m\)/);
     expect(model.calls).toHaveLength(1);
   } finally {
     server.stop();
@@ -94,4 +96,29 @@ test('New shot brings the first lie back into view', async ({ golfer }) => {
   await golfer.tap('New shot');
   await expect(golfer.option('Lie', 'Fairway')).toBeChecked();
   await expect(golfer.option('Lie', 'Fairway')).toBeInViewport({ ratio: 1 });
+});
+
+test('with the network off, advice is one tap away and nothing is sent', async ({
+  golfer,
+  page,
+  context,
+}) => {
+  await emulatePhone(page, 360, 640);
+  await golfer.setUp();
+  await golfer.open('AI Caddy');
+  await context.setOffline(true);
+  const requests: string[] = [];
+  page.on('request', (request) => requests.push(request.url()));
+
+  await golfer.choose('Lie', 'Fairway bunker');
+  await golfer.type({ Distance: 190 });
+  await golfer.tap('Rulebook');
+  await expect(golfer.view.getByTestId(/^advice-/)).toHaveCount(4);
+  await expect(golfer.view).toContainText('not from AI');
+  await expect(golfer.button('Ask: Needs internet')).toBeDisabled();
+  await expect(golfer.answer).toContainText('6i lay-up');
+  for (const part of ['answer', 'advice-club', 'advice-mistake']) {
+    await expect(golfer.view.getByTestId(part)).toBeInViewport({ ratio: 1 });
+  }
+  expect(requests).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { findApproachFault } from '@/lib/golf/approach';
+import { STARTER_BAG } from '@/lib/golf/bag';
 import { LIES, PIN_POSITIONS, TERRAINS, WIND_DIRECTIONS } from '@/lib/golf/conditions';
 import { SIDES } from '@/lib/golf/putt';
 import { RANGES, type Range } from '@/lib/golf/ranges';
@@ -46,3 +47,21 @@ export const anyQuestion = fc.record({
   distanceYd: fc.oneof(fc.integer({ min: 1, max: 220 }), within(RANGES.distanceYd)),
   notes: fc.constant(''),
 });
+
+const EVERY_KIND = [
+  ...STARTER_BAG,
+  { name: '4H', kind: 'hybrid', fullCarryYd: 175, chipNumber: null },
+  { name: 'Putter', kind: 'putter', fullCarryYd: 50, chipNumber: null },
+];
+
+/** Some of those clubs, for a golfer who hits them from 60% to 140% as far. */
+export const anyBag = fc
+  .tuple(fc.subarray(EVERY_KIND), fc.integer({ min: 60, max: 140 }))
+  .map(([clubs, pct]) =>
+    clubs.map((club, sortOrder) => ({
+      ...club,
+      id: club.name,
+      sortOrder,
+      fullCarryYd: (club.fullCarryYd * pct) / 100,
+    })),
+  );

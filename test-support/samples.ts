@@ -8,7 +8,7 @@ import { CADDY_FORM } from '@/lib/forms/caddy-form';
 import { CHIP_FORM } from '@/lib/forms/chip-form';
 import { PUTT_FORM } from '@/lib/forms/putt-form';
 import type { FormContext, ToolForm } from '@/lib/forms/tool-form';
-import type { Club } from '@/lib/golf/bag';
+import { guessClubKind, STARTER_BAG, type Club } from '@/lib/golf/bag';
 
 export const QUESTION: Question = {
   lie: 'rough',
@@ -21,12 +21,21 @@ export const QUESTION: Question = {
   notes: '',
 };
 
+export const CALM: Question = {
+  ...QUESTION,
+  lie: 'fairway',
+  terrain: 'flat',
+  windMph: 0,
+  pinPosition: 'middle_center',
+};
+
 export const AWKWARD_TEXT = '⛳️🏌🏽‍♀️ 七番 مرحبا <b>x</b> "q" \\n';
 
 export function bagOf(carries: Record<string, number>): Club[] {
   return Object.entries(carries).map(([name, fullCarryYd], sortOrder) => ({
     id: name,
     name,
+    kind: guessClubKind(name, fullCarryYd),
     fullCarryYd,
     sortOrder,
     chipNumber: null,
@@ -34,6 +43,12 @@ export function bagOf(carries: Record<string, number>): Club[] {
 }
 
 export const BAG = bagOf({ SW: 80, PW: 115, '9i': 130, '7i': 150, '6i': 160 });
+
+export const STARTER_CLUBS = STARTER_BAG.map((club, sortOrder) => ({
+  ...club,
+  id: club.name,
+  sortOrder,
+}));
 
 export const CONTEXT: FormContext = {
   settings: FIRST_RUN_SETTINGS,

@@ -7,10 +7,10 @@ import { colors } from '@/constants/theme';
 import { FLAG_HEIGHT, type ApproachSketch } from '@/lib/drawing/approach-sketch';
 import { discPath, pathThrough, type Size } from '@/lib/drawing/geometry';
 
-const TURF_DEPTH = 8;
+const TURF_DEPTH = 7;
 const BAR_HEIGHT = 8;
 /** From the bars' baseline up to the foot of the ground. */
-const GROUND_LIFT = 13;
+const GROUND_LIFT = 12;
 
 const drawGround = ({ fairway, green, bars: [, , , baseline = 0] }: ApproachSketch): string => {
   'worklet';
@@ -34,9 +34,10 @@ const drawRollAndFlag = ({ roll, pin: [x = 0, y = 0] }: ApproachSketch): string 
   return `${pathThrough(roll)}M${x} ${y}v${-FLAG_HEIGHT}l13 5l-13 5`;
 };
 
-const drawSpots = ({ flight, apex, roll }: ApproachSketch): string => {
+/** The ball where it lies, and where it stops. */
+const drawBalls = ({ flight, roll }: ApproachSketch): string => {
   'worklet';
-  return [flight, apex, roll].map(([x = 0, y = 0]) => discPath(x, y, 3.5)).join('');
+  return [flight, roll.slice(2)].map(([x = 0, y = 0]) => discPath(x, y - 2, 3.5)).join('');
 };
 
 const drawCarryBar = ({ bars: [start = 0, landing = 0, , y = 0] }: ApproachSketch): string => {
@@ -66,7 +67,7 @@ export function ArcPicture({ sketch, isHeld, width, height }: ArcPictureProps): 
       <GlidingPath glide={glide} draw={drawGreen} fill={colors.fringe} />
       <GlidingPath {...pen} testID="arc" draw={drawFlight} strokeWidth={2.5} />
       <GlidingPath {...pen} testID="flag" draw={drawRollAndFlag} fill={colors.pine} />
-      <GlidingPath {...pen} draw={drawSpots} fill={colors.card} />
+      <GlidingPath {...pen} draw={drawBalls} fill={colors.card} />
       <GlidingPath {...pen} draw={drawRollBar} fill={colors.turf} strokeWidth={1} />
       <GlidingPath {...pen} draw={drawCarryBar} fill={colors.pine} strokeWidth={1} />
     </Svg>

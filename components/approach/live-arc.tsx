@@ -4,13 +4,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Row } from '@/components/ui/layout/row';
 import { useViewport } from '@/components/ui/layout/use-viewport';
-import { LabelAt } from '@/components/ui/pictures/label-at';
 import { AppText } from '@/components/ui/text/app-text';
 import { colors, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import { sketchApproach, type DrawnApproach } from '@/lib/drawing/approach-sketch';
-import { amount, dotted, elevationWords } from '@/lib/format/amounts';
-import type { GreenDistances } from '@/lib/golf/approach';
+import { amount } from '@/lib/format/amounts';
+import { actualFlight, type GreenDistances } from '@/lib/golf/approach';
 import { describeArc } from '@/lib/words/approach-words';
 
 import { ArcPicture } from './arc-picture';
@@ -32,33 +31,26 @@ export function LiveArc({ plan, height, isBare, onMovePin }: LiveArcProps): Reac
   const sketch = sketchApproach(plan, { width, height }, spanYd);
 
   const yards = (value: number): string => amount(value, 'yards', units);
-  const rise = plan.elevationYd !== 0 && elevationWords(plan.elevationYd, units);
+  const { carryYd, rollYd } = actualFlight(plan);
 
   return (
     <View accessible role="img" aria-label={describeArc(plan, units)}>
-      {!isBare && (
-        <LabelAt share={(sketch.apex[0] ?? 0) / width}>
-          <AppText variant="caption">Apex {yards(plan.apexYd)}</AppText>
-        </LabelAt>
-      )}
       <ArcPicture sketch={sketch} width={width} height={height} isHeld={isHeld} />
       {!isBare && (
-        <>
-          <Row style={styles.bars}>
-            <AppText variant="caption" color={colors.pine}>
-              Carry {yards(plan.carryYd)}
-            </AppText>
-            <AppText variant="caption">Roll {yards(plan.rollYd)}</AppText>
-          </Row>
-          <Row>
-            <AppText variant="fine">{dotted(`Green from ${yards(plan.frontYd)}`, rise)}</AppText>
-            <AppText variant="fine">Drag the flag</AppText>
-          </Row>
-        </>
+        <Row style={styles.bars}>
+          <AppText variant="caption" color={colors.pine}>
+            Carry {yards(carryYd)}
+            {plan.outOfRange && ` of ${yards(plan.carryYd)}`}
+          </AppText>
+          {!plan.outOfRange && <AppText variant="fine">Drag the flag</AppText>}
+          {(!plan.outOfRange || rollYd > 0) && (
+            <AppText variant="caption">Roll {yards(rollYd)}</AppText>
+          )}
+        </Row>
       )}
       {/* Over the picture rather than around it, so that a new plan does not render it again. */}
       <View style={StyleSheet.absoluteFill}>
-        <GestureDetector gesture={gesture} touchAction="pan-y">
+        <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.grip} />
         </GestureDetector>
       </View>

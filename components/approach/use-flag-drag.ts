@@ -1,13 +1,16 @@
 import { useRef, useState } from 'react';
-import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import type { PanGesture } from 'react-native-gesture-handler';
 
+import { stopSliding } from '@/components/ui/fields/stop-sliding';
+import { useSidewaysPan } from '@/components/ui/hooks/use-sideways-pan';
 import { useUnits } from '@/lib/data/profile';
 import { pixelsPerYard, spanFor, type DrawnApproach } from '@/lib/drawing/approach-sketch';
 import { dragPin } from '@/lib/forms/approach-form';
 import type { GreenDistances } from '@/lib/golf/approach';
 import { useStableCallback } from '@/lib/use-stable-callback';
 
-const DRAG_SLOP = 4;
+/** Whichever way the finger first goes this far decides between a drag and a scroll. */
+const DRAG_SLOP = 10;
 
 interface Finger {
   absoluteX: number;
@@ -17,7 +20,7 @@ interface FlagDrag {
   /** Keeps its identity, so a new plan does not configure the gesture again. */
   gesture: PanGesture;
   isHeld: boolean;
-  /** The picture's scale. It holds still during a drag, so the flag stays under the finger. */
+  /** The picture's scale. It outlasts a drag, so the flag stays where the finger left it. */
   spanYd: number;
 }
 
@@ -28,31 +31,37 @@ export function useFlagDrag(
   onMovePin: (distances: GreenDistances) => void,
 ): FlagDrag {
   const units = useUnits();
-  const [heldSpan, setHeldSpan] = useState<number | null>(null);
-  const grab = useRef({ plan, x: 0, pinYd: plan.pinYd });
-  const spanYd = heldSpan ?? spanFor(plan);
+  const [isHeld, setHeld] = useState(false);
+  const [dropped, setDropped] = useState<{ pinYd: number; spanYd: number } | null>(null);
+  if (dropped && !isHeld && dropped.pinYd !== plan.pinYd) setDropped(null);
+  const spanYd = spanFor(plan, dropped?.spanYd);
+  const grab = useRef({ plan, spanYd, x: 0 });
 
   const onBegin = useStableCallback(({ absoluteX }: Finger) => {
-    grab.current = { plan, x: absoluteX, pinYd: plan.pinYd };
+    stopSliding();
+    grab.current = { plan, spanYd, x: absoluteX };
   });
-  const onActivate = useStableCallback(() => setHeldSpan(spanYd));
+  const onActivate = useStableCallback(() => setHeld(true));
   const onUpdate = useStableCallback(({ absoluteX }: Finger) => {
-    const { plan: from, x, pinYd } = grab.current;
-    const byYd = (absoluteX - x) / pixelsPerYard(width, spanYd);
-    const moved = dragPin(from, Math.min(byYd, spanYd - from.pinYd), units);
-    if (moved.pinYd === pinYd) return;
-    grab.current.pinYd = moved.pinYd;
+    const from = grab.current;
+    const moved = dragPin(
+      from.plan,
+      (absoluteX - from.x) / pixelsPerYard(width, from.spanYd),
+      units,
+    );
+    if (moved.pinYd === plan.pinYd) return;
+    setDropped({ pinYd: moved.pinYd, spanYd: from.spanYd });
     onMovePin(moved);
   });
-  const onFinalize = useStableCallback(() => setHeldSpan(null));
+  const onFinalize = useStableCallback(() => setHeld(false));
 
-  const gesture = usePanGesture({
-    runOnJS: true,
+  const gesture = useSidewaysPan({
     activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
+    failOffsetY: [-DRAG_SLOP, DRAG_SLOP],
     onBegin,
     onActivate,
     onUpdate,
     onFinalize,
   });
-  return { gesture, isHeld: heldSpan !== null, spanYd };
+  return { gesture, isHeld, spanYd };
 }

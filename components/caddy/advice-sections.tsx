@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBodyHeight } from '@/components/ui/layout/page';
 import { AppText } from '@/components/ui/text/app-text';
 import { CORNER, colors, space } from '@/constants/theme';
-import { SECTIONS } from '@/lib/caddy/contract';
-import { useUnits } from '@/lib/data/profile';
-import type { AiConsult } from '@/lib/data/records';
-import { inGolfersUnits, SECTION_TITLES } from '@/lib/words/caddy-words';
+import { SECTIONS, type Advice } from '@/lib/caddy/contract';
+import { SECTION_TITLES } from '@/lib/words/caddy-words';
 
-/** The caddy's answer, as plain text. A section with nothing in it is left out. */
-export function AdviceSections({ consult }: { consult: AiConsult }): ReactElement {
-  const units = useUnits();
+/** A page with less room cannot show all four, so the two that settle the shot come first. */
+const ALL_FIT_FROM = 540;
+const ESSENTIALS_FIRST = ['club', 'mistake', 'setup', 'swing'] as const;
+
+/** Advice as plain text. A section with nothing in it is left out. */
+export function AdviceSections({ advice }: { advice: Advice }): ReactElement {
+  const order = useBodyHeight() < ALL_FIT_FROM ? ESSENTIALS_FIRST : SECTIONS;
   return (
     <>
-      {SECTIONS.map((name) => {
-        const text = consult[name];
+      {order.map((name) => {
+        const text = advice[name];
         if (!text) return null;
         const isMistake = name === 'mistake';
         return (
@@ -26,18 +29,22 @@ export function AdviceSections({ consult }: { consult: AiConsult }): ReactElemen
             <AppText variant="caption" role="heading" aria-level={2} color={colors.pine}>
               {SECTION_TITLES[name]}
             </AppText>
-            <AppText variant={isMistake ? 'heading' : 'body'} selectable>
-              {inGolfersUnits(text, units)}
+            <AppText variant={isMistake ? 'control' : 'body'} selectable>
+              {text}
             </AppText>
           </View>
         );
       })}
-      {consult.model && <AppText variant="small">Answered by {consult.model}</AppText>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.xs, paddingTop: 12, borderTopWidth: 1, borderColor: colors.hairline },
-  mistake: { padding: 12, borderTopWidth: 0, borderRadius: CORNER, backgroundColor: colors.wash },
+  section: { gap: 2 },
+  mistake: {
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    borderRadius: CORNER,
+    backgroundColor: colors.wash,
+  },
 });

@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ChoiceStrip } from '@/components/ui/buttons/choice-strip';
+import { Notice } from '@/components/ui/feedback/notice';
 import { Labeled } from '@/components/ui/fields/labeled';
 import { Stepper } from '@/components/ui/fields/stepper';
 import { TextField } from '@/components/ui/fields/text-field';
 import { Pair } from '@/components/ui/layout/pair';
 import { AppText } from '@/components/ui/text/app-text';
+import { useUnits } from '@/lib/data/profile';
 import { ELEVATION_DIRECTIONS } from '@/lib/format/amounts';
 import { CADDY_LABELS, type CaddyValues } from '@/lib/forms/caddy-form';
 import type { Change } from '@/lib/forms/tool-form';
 import { LIES, TERRAINS } from '@/lib/golf/conditions';
 import { LIMITS, RANGES } from '@/lib/golf/ranges';
-import { choiceWords, WIND_WORDS } from '@/lib/words/caddy-words';
+import { choiceWords, knownGreenWords, WIND_WORDS } from '@/lib/words/caddy-words';
 
 import { PinGrid } from './pin-grid';
 import { WindDial } from './wind-dial';
@@ -27,6 +29,9 @@ export function CaddyFields({
   values: CaddyValues;
   change: Change<CaddyValues>;
 }): ReactElement {
+  const units = useUnits();
+  const isCalm = values.windMph === 0;
+
   return (
     <>
       <Pair>
@@ -61,9 +66,13 @@ export function CaddyFields({
       </Labeled>
       <Pair>
         <Labeled label="Wind direction">
-          <WindDial value={values.windDir} onChange={(windDir) => change({ windDir })} />
+          <WindDial
+            isCalm={isCalm}
+            value={values.windDir}
+            onChange={(windDir) => change({ windDir })}
+          />
           <AppText variant="link" style={styles.chosen}>
-            {WIND_WORDS[values.windDir]}
+            {isCalm ? 'Calm' : WIND_WORDS[values.windDir]}
           </AppText>
         </Labeled>
         <Labeled label="Pin">
@@ -73,23 +82,28 @@ export function CaddyFields({
           </AppText>
         </Labeled>
       </Pair>
-      <Pair>
-        <Stepper
-          label={CADDY_LABELS.elevationYd}
-          range={RANGES.elevationYd}
-          directions={ELEVATION_DIRECTIONS}
-          value={values.elevationYd}
-          onChange={(elevationYd) => change({ elevationYd })}
+      {values.green && (
+        <Notice
+          tone="info"
+          text={knownGreenWords(values.green, units)}
+          onDismiss={() => change({ green: null })}
         />
-        <TextField
-          label="Notes"
-          placeholder="Anything else?"
-          multiline
-          limit={LIMITS.noteLength}
-          value={values.notes}
-          onChangeText={(notes) => change({ notes })}
-        />
-      </Pair>
+      )}
+      <Stepper
+        label={CADDY_LABELS.elevationYd}
+        range={RANGES.elevationYd}
+        directions={ELEVATION_DIRECTIONS}
+        value={values.elevationYd}
+        onChange={(elevationYd) => change({ elevationYd })}
+      />
+      <TextField
+        label="Notes"
+        placeholder="Anything else?"
+        multiline
+        limit={LIMITS.noteLength}
+        value={values.notes}
+        onChangeText={(notes) => change({ notes })}
+      />
     </>
   );
 }

@@ -4,15 +4,16 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSaveSheet } from '@/components/shot/save-sheet';
 import { ToolPage } from '@/components/shot/tool-page';
 import { Button } from '@/components/ui/buttons/button';
+import { LiveRegion } from '@/components/ui/feedback/live-region';
 import { Notice } from '@/components/ui/feedback/notice';
-import { useAnnouncement } from '@/components/ui/feedback/use-announcement';
 import { useBackAction } from '@/components/ui/hooks/use-back-action';
 import { AppText } from '@/components/ui/text/app-text';
 import { colors, space } from '@/constants/theme';
 import { cancelAsk } from '@/lib/data/consults';
 import { useUnits } from '@/lib/data/profile';
-import type { AiConsult } from '@/lib/data/records';
+import type { AiConsult, Unsaved } from '@/lib/data/records';
 import { dotted } from '@/lib/format/amounts';
+import { adviceFor } from '@/lib/words/advice-words';
 import { choiceWords, shotSummary } from '@/lib/words/caddy-words';
 
 import { AdviceSections } from './advice-sections';
@@ -21,31 +22,32 @@ import { ShotNumbers } from './shot-numbers';
 import type { Asking, CaddyShot } from './use-asking';
 
 const TITLES: Record<AiConsult['status'], string> = {
-  draft: 'AI Caddy',
+  draft: 'Rulebook',
   pending: 'Asking',
   answered: 'Caddy says',
-  failed: 'No answer',
+  failed: 'Rulebook',
 };
 
 interface ConsultPageProps {
-  consult: AiConsult;
+  consult: Unsaved<AiConsult>;
   shot: CaddyShot;
   asking: Asking;
 }
 
-/** A question that has been asked, and what came of it. All of it is read from the one record. */
+/** The advice for a shot: the caddy's answer, or the rulebook's until there is one. */
 export function ConsultPage({ consult, shot, asking }: ConsultPageProps): ReactElement {
-  const { status } = consult;
+  const { status, errorMessage } = consult;
+  const { record } = shot;
   const units = useUnits();
   const { sheet, openSheet } = useSaveSheet(shot);
-  const isUnstored = status === 'answered' && asking.problem !== undefined;
+  const advice = status === 'pending' ? null : adviceFor(consult, units);
+  const kept = status === 'answered' ? '\nThis is the earlier answer.' : '';
 
   function backToForm(): void {
-    cancelAsk(consult.id);
+    if (record) cancelAsk(record.id);
     shot.send({ type: 'show', showsResult: false });
   }
   useBackAction(shot.isReopened ? null : backToForm);
-  useAnnouncement(status === 'answered' ? `Caddy says: ${consult.setup}` : undefined);
 
   return (
     <ToolPage
@@ -53,38 +55,21 @@ export function ConsultPage({ consult, shot, asking }: ConsultPageProps): ReactE
       title={TITLES[status]}
       accessory={<Button look="compact" icon="sliders" label="Edit shot" onPress={backToForm} />}
       problem={asking.problem}
-      actions={
-        status !== 'pending' && (
-          <>
-            {status === 'answered' && !isUnstored && (
-              <Button look="secondary" icon="edit-2" label="Note" onPress={openSheet} />
-            )}
-            <Button
-              look={status === 'failed' || isUnstored ? 'secondary' : 'primary'}
-              label="New shot"
-              onPress={() => shot.send({ type: 'next' })}
-            />
-            {status === 'failed' && <AskButton label="Retry" onPress={asking.ask} />}
-            {isUnstored && <Button label="Save" onPress={asking.save} />}
-          </>
-        )
-      }
+      actions={advice && <Actions status={status} shot={shot} asking={asking} />}
     >
-      <AppText color={colors.second}>
-        {dotted(
-          shotSummary(consult, units),
-          `pin ${choiceWords(consult.pinPosition).toLowerCase()}`,
-        )}
-      </AppText>
-      {consult.notes !== '' && <AppText variant="small">“{consult.notes}”</AppText>}
-      {consult.note !== '' && !shot.isReopened && (
-        <AppText variant="small">Your note: {consult.note}</AppText>
-      )}
       <ShotNumbers shot={consult} bagClub={consult.bagClub} />
 
-      <View aria-live="polite" style={styles.outcome}>
-        {status === 'pending' && (
-          <View style={styles.waiting}>
+      <LiveRegion
+        spoken={advice ? `${TITLES[status]}: ${advice.club || advice.setup}` : undefined}
+        style={advice ? styles.advice : styles.waiting}
+      >
+        {advice ? (
+          <>
+            <Notice tone="error" text={errorMessage ? errorMessage + kept : undefined} />
+            <AdviceSections advice={advice} />
+          </>
+        ) : (
+          <>
             <ActivityIndicator
               aria-label="Waiting for the caddy"
               size="large"
@@ -92,17 +77,66 @@ export function ConsultPage({ consult, shot, asking }: ConsultPageProps): ReactE
             />
             <AppText variant="heading">Reading your shot…</AppText>
             <Button look="compact" icon="x" label="Cancel" onPress={backToForm} />
-          </View>
+          </>
         )}
-        {status !== 'pending' && <Notice tone="error" text={consult.errorMessage ?? undefined} />}
-        {status === 'answered' && <AdviceSections consult={consult} />}
+      </LiveRegion>
+
+      <View style={styles.about}>
+        <AppText variant="small">
+          {dotted(
+            shotSummary(consult, units),
+            `pin ${choiceWords(consult.pinPosition).toLowerCase()}`,
+          )}
+        </AppText>
+        {consult.notes !== '' && <AppText variant="small">“{consult.notes}”</AppText>}
+        {advice?.model ? (
+          <AppText variant="small">
+            {status === 'answered'
+              ? `Answered by ${advice.model}`
+              : 'From the rulebook on this phone, not from AI'}
+          </AppText>
+        ) : null}
+        {record?.note && !shot.isReopened ? (
+          <AppText variant="small">Your note: {record.note}</AppText>
+        ) : null}
+        {advice && (
+          <Button look="link" icon="edit-2" label={record ? 'Note' : 'Save'} onPress={openSheet} />
+        )}
       </View>
       {sheet}
     </ToolPage>
   );
 }
 
+/** The main button is whatever is still to do: ask, store the answer, or move on. */
+function Actions(
+  props: Pick<AiConsult, 'status'> & Omit<ConsultPageProps, 'consult'>,
+): ReactElement {
+  const { status, shot, asking } = props;
+  const next = (): void => shot.send({ type: 'next' });
+
+  if (status === 'answered' && !asking.problem) {
+    return (
+      <>
+        <AskButton look="secondary" label="Ask again" onPress={asking.ask} />
+        <Button label="New shot" onPress={next} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button look="secondary" label="New shot" onPress={next} />
+      {status === 'answered' ? (
+        <Button label="Save" onPress={asking.save} />
+      ) : (
+        <AskButton label={status === 'failed' ? 'Retry' : 'Ask'} onPress={asking.ask} />
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  outcome: { flexGrow: 1, gap: 12 },
+  advice: { gap: 12, paddingTop: 10, borderTopWidth: 1, borderColor: colors.hairline },
   waiting: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+  about: { gap: space.xs },
 });

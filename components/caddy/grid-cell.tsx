@@ -11,6 +11,8 @@ const PAIR_GUTTERS = 44;
 interface GridCellProps {
   label: string;
   isChosen: boolean;
+  /** The choice has no effect for now. */
+  isIdle?: boolean;
   /** Moves the mark within the cell. The whole cell stays the target. */
   markStyle?: ViewStyle;
   onPress: () => void;
@@ -19,7 +21,7 @@ interface GridCellProps {
 
 /** A ninth of a square picker, where position is the value. */
 export function GridCell(props: GridCellProps): ReactElement {
-  const { label, isChosen, markStyle, onPress, children } = props;
+  const { label, isChosen, isIdle, markStyle, onPress, children } = props;
   return (
     <Tappable
       role="radio"
@@ -28,7 +30,9 @@ export function GridCell(props: GridCellProps): ReactElement {
       style={gridStyles.cell}
       onPress={onPress}
     >
-      <View style={[styles.mark, markStyle, isChosen && styles.chosen]}>{children}</View>
+      <View style={[styles.mark, markStyle, isChosen && (isIdle ? styles.idle : styles.chosen)]}>
+        {children}
+      </View>
     </Tappable>
   );
 }
@@ -45,5 +49,6 @@ export const gridStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   mark: { width: 36, height: 36, borderRadius: 18, alignItems: 'center', justifyContent: 'center' },
+  idle: { borderWidth: 1, borderColor: colors.outline },
   chosen: { backgroundColor: colors.pine },
 });

@@ -35,8 +35,7 @@ export function useAsking(shot: CaddyShot): Asking {
     setPrompt(null);
     void attempt(async () => {
       const id = await shot.save(options);
-      shot.send({ type: 'show', showsResult: true });
-      await askCaddy(id, caddyService);
+      await askCaddy(id, caddyService, () => shot.send({ type: 'show', showsResult: true }));
     });
   }
   const askWithConsent = (): void => (shot.isChanged ? setPrompt('changed') : saveAndAsk());

@@ -26,11 +26,13 @@ const CORNER_INSET = 20;
 
 interface WindDialProps {
   value: WindDirection;
+  /** With no wind, the chosen arrow is only outlined. */
+  isCalm: boolean;
   onChange: (value: WindDirection) => void;
 }
 
 /** Eight arrows that blow toward the golfer. */
-export function WindDial({ value, onChange }: WindDialProps): ReactElement {
+export function WindDial({ value, isCalm, onChange }: WindDialProps): ReactElement {
   return (
     <View role="radiogroup" aria-label="Wind direction" style={[useGridStyle(), styles.dial]}>
       {CELLS.map((direction) => {
@@ -50,10 +52,11 @@ export function WindDial({ value, onChange }: WindDialProps): ReactElement {
             key={direction}
             label={WIND_WORDS[direction]}
             isChosen={direction === value}
+            isIdle={isCalm}
             markStyle={{ transform: [{ rotate: `${degrees}deg` }, { translateY: inset }] }}
             onPress={() => onChange(direction)}
           >
-            <Icon name="arrow-down" size={20} color={optionColor(direction === value)} />
+            <Icon name="arrow-down" size={20} color={optionColor(direction === value && !isCalm)} />
           </GridCell>
         );
       })}

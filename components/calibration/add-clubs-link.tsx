@@ -2,17 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/buttons/button';
 import { useNavigate } from '@/components/ui/hooks/use-navigate';
-import { useProfile } from '@/lib/data/profile';
 
-/** Shows only while the bag is empty. */
-export function AddClubsLink(): ReactElement | null {
-  const hasClubs = useProfile((profile) => profile.clubs.length > 0);
+export function AddClubsLink({ label = 'Add club distances' }: { label?: string }): ReactElement {
   const navigate = useNavigate();
-  if (hasClubs) return null;
   return (
     <Button
       look="link"
-      label="Add club distances"
+      label={label}
       onPress={() => navigate('Calibration', { clubsFirst: true })}
     />
   );

@@ -11,9 +11,10 @@ import { Section } from '@/components/ui/layout/section';
 import { AppText } from '@/components/ui/text/app-text';
 import { acceptStarterBag, deleteClub } from '@/lib/data/clubs';
 import { useProfile, useUnits } from '@/lib/data/profile';
-import { amount, dotted } from '@/lib/format/amounts';
-import { STARTER_BAG, type Club } from '@/lib/golf/bag';
+import { amount } from '@/lib/format/amounts';
+import { longestFirst, STARTER_BAG, type Club } from '@/lib/golf/bag';
 import { LIMITS } from '@/lib/golf/ranges';
+import { describeClub } from '@/lib/words/club-words';
 
 import { ClubSheet } from './club-sheet';
 
@@ -47,15 +48,12 @@ export function ClubsSection(): ReactElement {
       )}
 
       <View>
-        {clubs.map((club) => (
+        {longestFirst(clubs).map((club) => (
           <View key={club.id} style={styles.club}>
             <View style={styles.details}>
               <ListItem
                 title={club.name}
-                detail={dotted(
-                  carry(club),
-                  club.chipNumber !== null && `chip number ${club.chipNumber}`,
-                )}
+                detail={describeClub(club, units)}
                 onPress={() => setEditing({ club })}
               />
             </View>

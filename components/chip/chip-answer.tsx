@@ -11,10 +11,7 @@ import { OUTSIDE_RULE_MESSAGE, TECHNIQUE_CARDS } from '@/lib/words/chip-words';
 export const CHIP_ANSWER_HEIGHT = 112;
 
 export function ChipAnswer({ plan }: { plan: ChipAdvice }): ReactElement {
-  const how = dotted(
-    TECHNIQUE_CARDS[plan.technique].name,
-    `roll ratio ${String(plan.ratio).replace('-', '−')}`,
-  );
+  const how = dotted(TECHNIQUE_CARDS[plan.technique].name, `roll ratio ${Math.max(0, plan.ratio)}`);
   const warning = plan.outsideRule && OUTSIDE_RULE_MESSAGE;
 
   return (

@@ -12,7 +12,11 @@ export const tourApproach: Tour = async (golfer, look) => {
   await golfer.type({ 'To pin': 150, 'To front': 140, Elevation: 15 });
   await look('approach-uphill');
   await golfer.save('Into the sun');
-  await golfer.type({ 'To pin': 400, 'To front': 380, Elevation: -30 });
+  await golfer.type({ Elevation: 0, 'Green slope': -5 });
+  await look('approach-downslope');
+  await golfer.type({ 'To pin': 24, 'To front': 6, 'Green slope': '+4' });
+  await look('approach-chip');
+  await golfer.type({ 'Green slope': 0, 'To pin': 400, 'To front': 380, Elevation: -30 });
   await look('approach-out-of-range');
   await golfer.type({ 'To pin': 5, 'To front': 0, Elevation: '+30' });
   await look('approach-steep');

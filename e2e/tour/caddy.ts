@@ -28,10 +28,21 @@ export const tourCaddy: Tour = async (golfer, look) => {
   await page.context().setOffline(true);
   await golfer.button(/Needs internet/).waitFor();
   await look('caddy-offline');
+  await golfer.choose('Lie', 'Deep rough');
+  await golfer.tap('Rulebook');
+  await look('caddy-rulebook');
   await page.context().setOffline(false);
+  await golfer.tap('New shot');
+
+  await golfer.open('Approach');
+  await golfer.tap('Next shot');
+  await golfer.tap(/Ask the AI caddy/);
+  await golfer.field('Notes').scrollIntoViewIfNeeded();
+  await look('caddy-handed-over');
 
   await golfer.open('History');
   await golfer.rows.first().tap();
+  await look('caddy-reopened');
   await golfer.tap('Edit shot');
   await golfer.choose('Lie', 'Fairway');
   await golfer.tap('Ask');

@@ -8,6 +8,10 @@ export const tourCalibration: Tour = async (golfer, look) => {
   await golfer.tap('Add a club');
   await golfer.tap('Save club');
   await look('club-sheet');
+  await golfer.type({ Name: '56°' });
+  await golfer.tap('Add ¾ swing');
+  await golfer.tap('Add ½ swing');
+  await look('club-sheet-wedge');
   await golfer.finishSheet('Cancel');
   await look('calibration');
 };

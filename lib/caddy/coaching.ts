@@ -12,84 +12,77 @@ interface Coaching {
   mistake?: string;
 }
 
-interface LieCoaching extends Coaching {
+export interface LieCoaching extends Coaching {
   /** The lie needs a descending strike, whatever the slope would like. */
   isSteep?: boolean;
-  /** What the lie adds to the choice of a full-swing club. */
-  club?: string;
-  /** The ball comes out with little spin. */
-  runs?: boolean;
-  /** The longest shot worth trying, where the lie shortens it. */
-  reachYd?: number;
-  /** The club where the green is too far away, if not an ordinary lay-up. */
-  outOfReach?: string;
-  /** The club for a feel shot. */
-  wedge: string;
+  /** How a full shot behaves on the green. */
+  run?: string;
+  /** A mistake that only a shot which reaches the green can make. */
+  mistakeAtGreen?: string;
+  /** What only the golfer can see, and which overrules any club. */
+  caution?: string;
+  /** What to do where the green is too far away, if not an ordinary lay-up. It ends a sentence. */
+  layUp?: string;
+  /** The club and the target for a feel shot, if not the usual ones. */
+  wedge?: string;
+  target?: string;
 }
 
-interface TerrainCoaching extends Coaching {
+export interface TerrainCoaching extends Coaching {
   /** Takes the place of `swing` from a lie that needs a descending strike. */
   steepSwing: string;
   curves?: boolean;
 }
 
-const ANY_WEDGE = 'Take the least loft that lands it on the green and still lets it stop.';
+export const ANY_WEDGE = 'Take the least loft that lands it on the green and still lets it stop.';
+
+const FREE_RELIEF = 'Plugged in the fairway or rough, you get a free drop (Rule 16.3).';
 
 export const LIE_COACHING: Record<Lie, LieCoaching> = {
   tee: {
-    setup: 'Tee it low for an iron or wedge, and higher for a wood.',
     swing: 'Swing at a pace you can finish in balance.',
-    outOfReach: 'Take the longest club that you can keep in play.',
-    wedge: ANY_WEDGE,
+    layUp: 'play for position',
   },
   fairway: {
     swing: 'Strike the ball first and brush the turf just after it.',
-    wedge: ANY_WEDGE,
   },
   first_cut: {
-    runs: true,
     ball: -1,
     isSteep: true,
     swing: 'Come down a little steeper than from the fairway.',
-    club: 'It will spin a little less, so allow for some run.',
+    run: 'It will spin a little less, so expect some run.',
     wedge: 'Take a gap or sand wedge, and allow for a little extra run.',
   },
   rough: {
-    runs: true,
     ball: -1,
     isSteep: true,
     swing: 'Come down a little steeper, so less grass gets between face and ball.',
-    club: 'It will come out with less spin and run on.',
-    wedge: 'Take a sand wedge and land it short, because it will run on.',
-    mistake: 'Flying it all the way to the flag. From rough it will not stop there.',
+    run: 'It will spin less, so land it short of the flag and let it run.',
+    wedge: 'Take a sand wedge, and expect it to run on.',
+    mistakeAtGreen: 'Flying it all the way to the flag. From rough it will not stop there.',
   },
   flyer: {
-    runs: true,
     gripDown: true,
-    swing: 'Make a shorter swing at your normal rhythm.',
-    club: 'It will jump and run, so play to land short of the flag.',
-    wedge: 'Take a sand wedge and land it short, because it will come out hot.',
-    mistake: 'Going long. The ball comes out hot, with little spin.',
+    swing: 'Keep the swing compact, at your normal rhythm.',
+    run: 'It will jump and run, and the distance allows for that.',
+    wedge: 'Take a sand wedge, and expect it to come out hot.',
+    mistakeAtGreen: 'Going long. The ball comes out hot, with little spin.',
   },
   deep_rough: {
-    reachYd: 165,
-    runs: true,
     isSteep: true,
     setup: 'Open the face slightly and hold on firmly.',
     swing: 'Hinge your wrists early and come down steeply.',
-    club: 'No long irons from here: if that takes one, wedge it back to the fairway.',
-    outOfReach: 'No long irons from here: wedge it back to the fairway.',
+    run: 'It will come out with little spin and run.',
+    caution: 'If it is buried, just take the shortest way out.',
+    layUp: 'lay up with plenty of loft',
     wedge: 'Take your most lofted wedge, and expect it to run.',
     mistake: 'Letting the grass shut the face, which leaves it low and short.',
   },
   fairway_bunker: {
-    reachYd: 200,
     gripDown: true,
     setup: 'Dig your feet in a little.',
     swing: 'Keep your legs quiet and pick the ball off before the sand.',
-    club: 'Clear the lip first: if that club will not, take more loft and lay up.',
-    outOfReach: 'Lay up with a club that is sure to clear the lip.',
-    wedge: 'Take a wedge with plenty of loft to clear the lip.',
+    caution: 'The lip comes first: if in doubt, get out with more loft.',
     mistake: 'Touching the sand before the ball. A fat one goes nowhere.',
   },
   greenside_bunker: {
@@ -101,19 +94,18 @@ export const LIE_COACHING: Record<Lie, LieCoaching> = {
   },
   plugged: {
     isSteep: true,
-    setup: 'Set the face square or slightly closed.',
-    swing: 'Hinge early and chop down just behind the ball.',
-    wedge: 'Take a sand or gap wedge. It will come out low and run.',
-    mistake: 'Expecting it to stop. Allow for extra run, and settle for getting out.',
+    setup: `${FREE_RELIEF} In sand, set the face square or slightly closed.`,
+    swing: 'After a drop, chip as usual. In sand, hinge early and chop down just behind the ball.',
+    wedge: 'Take a sand or gap wedge. From sand it will come out low and run.',
+    mistake: 'Expecting a plugged ball to stop. Allow for extra run.',
   },
   divot: {
-    runs: true,
     ball: -1,
     isSteep: true,
-    setup: 'Lean your weight forward.',
+    setup: 'Put your weight on your lead side.',
     swing: 'Hit down and through, ball first.',
-    club: 'It will fly low and run, so land it short if the way is open.',
-    wedge: 'Take a pitching or gap wedge and let it run.',
+    run: 'It will fly low and run.',
+    wedge: 'Take a pitching or gap wedge, and expect it to run.',
     mistake: 'Trying to scoop it out. Let it come out low.',
   },
   hardpan: {
@@ -121,16 +113,31 @@ export const LIE_COACHING: Record<Lie, LieCoaching> = {
     isSteep: true,
     setup: 'Set your hands just ahead of the ball.',
     swing: 'Swing easily and strike slightly down, ball first.',
-    club: 'Among wedges, choose the one with the least bounce.',
-    wedge: 'Take a low-bounce wedge or a short iron, and keep it low.',
+    wedge: 'Take the wedge with the least bounce.',
     mistake: 'Bouncing the club into the ball and catching it thin.',
   },
   pine_straw: {
     setup: 'Settle your feet, and hover the club so the ball cannot move.',
     swing: 'Keep your feet quiet and strike the ball first.',
-    wedge: 'Take a pitching wedge and keep it low.',
-    mistake: 'Swinging hard enough to slip, which catches it fat.',
+    wedge: 'Take a pitching or gap wedge, and expect little spin.',
+    mistake: 'Letting your feet slip, which catches it fat.',
   },
+};
+
+/** A plugged ball far from the green is most likely in turf, and is played after its drop. */
+export const AFTER_RELIEF: LieCoaching = {
+  ...LIE_COACHING.fairway,
+  setup: `${FREE_RELIEF} Drop within a club-length of the spot just behind it, no nearer the hole.`,
+  caution: 'A bunker or penalty area gives no free drop: there, just chop it out.',
+  mistake: 'Hacking at a plugged ball when the drop is free.',
+};
+
+export const LONG_SPLASH: LieCoaching = {
+  ...LIE_COACHING.greenside_bunker,
+  setup: 'Stand square, open the face only slightly, and dig your feet in.',
+  swing: 'Take a shallow cut of sand from an inch behind the ball, and turn to a full finish.',
+  wedge: 'Take a gap or pitching wedge: less loft sends a splash farther.',
+  target: 'the biggest part of the green',
 };
 
 export const TERRAIN_COACHING: Record<Terrain, TerrainCoaching | null> = {
@@ -144,7 +151,7 @@ export const TERRAIN_COACHING: Record<Terrain, TerrainCoaching | null> = {
   },
   downhill: {
     ball: -1,
-    setup: 'Stand into your lead foot, with your shoulders matching the slope.',
+    setup: 'Lean with the slope, so that your shoulders match it.',
     swing: 'Chase the club down the slope, and expect a lower flight.',
     steepSwing: 'Follow the slope down, and expect a lower flight.',
     mistake: 'Leaning back to lift it. The shot should come out low.',

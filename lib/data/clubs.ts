@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { STARTER_BAG, type Club, type ClubDetails } from '@/lib/golf/bag';
+import { longestFirst, STARTER_BAG, type Club, type ClubDetails } from '@/lib/golf/bag';
 import { LIMITS } from '@/lib/golf/ranges';
 
 import { useProfile } from './profile';
@@ -13,8 +13,8 @@ export function saveClub(id: string, details: ClubDetails): Promise<void> {
   return rewriteBag((clubs) => {
     const stored = clubs.find((club) => club.id === id);
     if (!stored && clubs.length >= LIMITS.clubs) throw new WriteError('bag_full');
-    const sortOrder = stored?.sortOrder ?? (clubs.at(-1)?.sortOrder ?? -1) + 1;
-    return withRow(clubs, { ...details, id, sortOrder });
+    const bag = withRow(clubs, { sortOrder: clubs.length, ...stored, ...details, id });
+    return longestFirst(bag).map((club, sortOrder) => ({ ...club, sortOrder }));
   });
 }
 

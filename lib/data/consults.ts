@@ -15,6 +15,7 @@ import { storage } from './storage';
 import { TABLES } from './tables';
 
 const TIMEOUT_MS = 20_000;
+const ANSWERED = { status: 'answered', errorCode: null, errorMessage: null } as const;
 const SLOW: Failure = { error: 'timeout', message: CADDY_SLOW_MESSAGE };
 const CANCELED: Failure = { error: 'canceled', message: 'You canceled this question.' };
 const INTERRUPTED: Failure = {
@@ -34,9 +35,14 @@ useRecords.subscribe(() =>
  * Marks a saved consult as pending, asks, and stores the outcome. Nothing is sent if the first
  * write fails. If the second fails, the answer still shows, and the promise rejects.
  */
-export async function askCaddy(id: string, service: CaddyService): Promise<void> {
+export async function askCaddy(
+  id: string,
+  service: CaddyService,
+  onPending?: () => void,
+): Promise<void> {
   await updateRecord('caddy', id, { status: 'pending', attemptId: randomUUID() });
   inFlight.get(id)?.(null);
+  onPending?.();
 
   const asked = findRecord('caddy', id);
   const reply = asked && (await requestReply(asked, service));
@@ -95,9 +101,8 @@ function requestReply(consult: AiConsult, service: CaddyService): Promise<Reply 
 
 /** A question that fails when it is asked again keeps the answer that it had. */
 function withReply(consult: AiConsult, reply: Reply): AiConsult {
-  if (!('error' in reply)) {
-    return { ...consult, ...reply, status: 'answered', errorCode: null, errorMessage: null };
-  }
+  if (!('error' in reply)) return { ...consult, ...reply, ...ANSWERED };
   const status = consult.setup === null ? 'failed' : 'answered';
+  if (status === 'answered' && reply === CANCELED) return { ...consult, ...ANSWERED };
   return { ...consult, status, errorCode: reply.error, errorMessage: reply.message };
 }

@@ -1,12 +1,13 @@
 import { questionOf, type Question } from '@/lib/caddy/contract';
 import type { AiConsult } from '@/lib/data/records';
 import { NOT_ASKED, replyOf } from '@/lib/data/schemas/ai-consult';
-import { pickClub, type Club } from '@/lib/golf/bag';
-import { estimateShot } from '@/lib/golf/conditions';
+import type { ApproachShot } from '@/lib/golf/approach';
+import { chooseClub, type BagClub } from '@/lib/golf/club-choice';
 import { LIMITS, RANGES } from '@/lib/golf/ranges';
+import { settle } from '@/lib/golf/rounding';
 
 import { fromShown, lengthProblem, resolveEntries, type Entry } from './entry';
-import type { ToolForm } from './tool-form';
+import type { FormContext, ToolForm } from './tool-form';
 
 export const CADDY_LABELS = {
   distanceYd: 'Distance',
@@ -15,7 +16,8 @@ export const CADDY_LABELS = {
 };
 
 type NumberName = keyof typeof CADDY_LABELS;
-export type CaddyValues = Omit<Question, NumberName> & Record<NumberName, Entry>;
+type DescribedShot = Question & Pick<AiConsult, 'green'>;
+export type CaddyValues = Omit<DescribedShot, NumberName> & Record<NumberName, Entry>;
 
 export const CADDY_FORM: ToolForm<'caddy', CaddyValues> = {
   tool: 'caddy',
@@ -28,27 +30,34 @@ export const CADDY_FORM: ToolForm<'caddy', CaddyValues> = {
     pinPosition: 'middle_center',
     distanceYd: fromShown(150, RANGES.distanceYd, units),
     notes: '',
+    green: null,
   }),
-  valuesOf: questionOf,
-  evaluate(values, { clubs }) {
+  valuesOf: (consult) => ({ ...questionOf(consult), green: consult.green }),
+  evaluate(values, context) {
     const { value: numbers, problem } = resolveEntries(CADDY_LABELS, values);
     if (!numbers) return { problem };
     if (lengthProblem(values.notes, LIMITS.noteLength)) return { problem: 'Shorten your notes' };
-    const question = { ...values, ...numbers };
+    const shot = { ...values, ...numbers };
     return {
-      value: { kind: 'caddy', ...question, ...NOT_ASKED, bagClub: bagClubFor(question, clubs) },
+      value: { kind: 'caddy', ...shot, ...NOT_ASKED, bagClub: bagClubFor(shot, context) },
     };
   },
-  // Only an answer fixes the club. A draft is for a shot still to be played.
-  fillGaps: (consult, { clubs }) =>
-    consult.setup !== null && consult.bagClub ? {} : { bagClub: bagClubFor(consult, clubs) },
+  fillGaps(consult, context) {
+    // Only an answer fixes the club. Format 1 answered every plugged lie as sand, which takes none.
+    const isFixed = consult.setup !== null && (consult.bagClub || consult.lie === 'plugged');
+    return isFixed ? {} : { bagClub: bagClubFor(consult, context) };
+  },
   attachments: replyOf,
   carriedOver: ({ windMph, windDir }) => ({ windMph, windDir }),
 };
 
-/** The golfer's club for a full shot. Feel shots have none. */
-function bagClubFor(question: Question, clubs: readonly Club[]): AiConsult['bagClub'] {
-  const { isFeelShot, playsLikeYd } = estimateShot(question);
-  const pick = isFeelShot ? null : pickClub(playsLikeYd, clubs);
-  return pick && { name: pick.club.name, powerPct: pick.powerPct, shortByYd: pick.shortByYd };
+/** An approach as the caddy takes it over. With no stimp of its own, it follows today's. */
+export function fromApproach(shot: ApproachShot, stimp: number | null): Partial<CaddyValues> {
+  const { frontYd, pinYd, elevationYd, slopePct } = shot;
+  const green = { frontGapYd: settle(pinYd - frontYd), slopePct, stimp };
+  return { distanceYd: pinYd, elevationYd, green };
+}
+
+function bagClubFor(shot: DescribedShot, { clubs, todayStimp }: FormContext): BagClub | null {
+  return chooseClub({ ...shot, stimp: shot.green?.stimp ?? todayStimp }, clubs).bagClub;
 }

@@ -1,5 +1,6 @@
-import { planChip } from '@/lib/golf/chip';
+import { planChip, type ChipShot } from '@/lib/golf/chip';
 import { RANGES } from '@/lib/golf/ranges';
+import { toShown, unitOf, type Units } from '@/lib/golf/units';
 
 import { fromShown, resolveEntries, type Entry } from './entry';
 import type { ToolForm } from './tool-form';
@@ -21,3 +22,13 @@ export const CHIP_FORM: ToolForm<'chip', ChipValues> = {
     return shot ? { value: { kind: 'chip', ...shot, ...planChip(shot, clubs) } } : { problem };
   },
 };
+
+/** Another tool's shot in whole yards or meters, which still add up to its length. */
+export function roundedChip({ carryYd, rollYd, slopePct }: ChipShot, units: Units): ChipValues {
+  const whole = (yards: number): number => toShown(yards, unitOf('yards', units), 1);
+  return {
+    carryYd: fromShown(whole(carryYd), RANGES.chipCarryYd, units),
+    rollYd: fromShown(whole(carryYd + rollYd) - whole(carryYd), RANGES.chipRollYd, units),
+    slopePct,
+  };
+}

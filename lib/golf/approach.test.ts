@@ -3,21 +3,21 @@ import * as fc from 'fast-check';
 import { anyApproach } from '@/test-support/arbitraries';
 import { BAG, bagOf } from '@/test-support/samples';
 
-import { findApproachFault, movePin, planApproach } from './approach';
+import { asChip, findApproachFault, movePin, planApproach } from './approach';
 
 const FLAT = { frontYd: 100, pinYd: 120, elevationYd: 0, slopePct: 0, stimp: 10 };
 
 test.each([
-  [100, 120, 0, 120, 108, 12, 'PW', 94, false],
-  [140, 150, 15, 165, 157, 8, '6i', 98, false],
-  [140, 150, -15, 135, 127, 8, '9i', 98, false],
-  [100, 101, 0, 101, 102, 0, 'PW', 89, false],
-  [100, 128, 0, 128, 115, 13, 'PW', 100, false],
-  [280, 300, 0, 300, 282, 18, '6i', 100, true],
+  [100, 120, 0, 120, 108, 12, 0, 'PW', 94, false],
+  [140, 150, 15, 165, 157, 16, 8, '6i', 98, false],
+  [140, 150, -15, 135, 127, 13, 5, '9i', 98, false],
+  [100, 101, 0, 101, 102, 10, 11, 'PW', 89, false],
+  [100, 128, 0, 128, 115, 13, 0, 'PW', 100, false],
+  [280, 300, 0, 300, 282, 30, 12, '6i', 100, true],
 ])('front %d, pin %d, elevation %d', (frontYd, pinYd, elevationYd, ...expected) => {
   const plan = planApproach({ ...FLAT, frontYd, pinYd, elevationYd }, BAG);
-  const { playsLikeYd, carryYd, rollYd, clubId, powerPct, outOfRange } = plan;
-  expect([playsLikeYd, carryYd, rollYd, clubId, powerPct, outOfRange]).toEqual(expected);
+  const { playsLikeYd, carryYd, rollYd, runPastYd, clubId, powerPct, outOfRange } = plan;
+  expect([playsLikeYd, carryYd, rollYd, runPastYd, clubId, powerPct, outOfRange]).toEqual(expected);
 });
 
 test('the plan names the landing spot, the next club up and any shortfall', () => {
@@ -89,4 +89,34 @@ test('moving the pin keeps the gap, and always leaves a shot', () => {
       expect(findApproachFault(moved)).toBeNull();
     }),
   );
+});
+
+test('a putter is never picked, and the driver is never the second club', () => {
+  const bag = bagOf({ Putter: 10, '3W': 200, Driver: 220 });
+  expect(planApproach({ ...FLAT, frontYd: 0, pinYd: 9 }, bag)).toMatchObject({
+    clubId: '3W',
+    nextClub: null,
+  });
+});
+
+test.each([
+  [55, { name: 'SW', length: 'threeQuarter' }],
+  [62, { name: 'SW', length: 'threeQuarter' }],
+  [63, null],
+  [54, { name: 'SW', length: 'half' }],
+])('a carry of %d is offered the nearest part swing within 4 yd', (carryYd, partSwing) => {
+  const [sand, lob] = bagOf({ SW: 80, LW: 65 });
+  const bag = [{ ...sand, partCarriesYd: { threeQuarter: 58, half: 51 } }, lob];
+  const plan = planApproach({ ...FLAT, frontYd: carryYd - 2, pinYd: carryYd }, bag);
+  expect(plan).toMatchObject({ clubId: 'LW', partSwing });
+});
+
+test('a soft shot becomes a chip that lands just on the green, if the calculator can take it', () => {
+  const chipOf = (frontYd, pinYd) => {
+    const shot = { ...FLAT, frontYd, pinYd };
+    return asChip({ ...shot, ...planApproach(shot, bagOf({ '7i': 150 })) });
+  };
+  expect(chipOf(6, 24)).toEqual({ carryYd: 8, rollYd: 16, slopePct: 0 });
+  expect(chipOf(10, 10)).toMatchObject({ carryYd: 10, rollYd: 0 });
+  expect([chipOf(50, 60), chipOf(6, 90)]).toEqual([null, null]);
 });

@@ -1,17 +1,24 @@
-import { nextClubUp, pickClub, type Club } from './bag';
+import {
+  findPartSwing,
+  nextClubUp,
+  pickClub,
+  playableClubs,
+  type Club,
+  type PartSwing,
+} from './bag';
+import type { ChipShot } from './chip';
 import { REFERENCE_STIMP } from './putt';
 import { RANGES } from './ranges';
 import { clamp, roundTo, settle } from './rounding';
 
-/** Below this power the shot is a chip. */
-export const CHIP_UNDER_POWER_PCT = 50;
+export const FULL_SWING_PCT = 85;
 
+const CHIP_UNDER_POWER_PCT = 50;
 const BASE_ROLL_SHARE = 0.1;
 const ROLL_SHARE_PER_SLOPE_PCT = 0.02;
 const MAX_ROLL_SHARE = 0.3;
 const FRONT_MARGIN_YD = 2;
 const MIN_PLAYS_LIKE_YD = 1;
-const FULL_SWING_PCT = 85;
 const APEX_SHARE = { full: 0.12, partial: 0.08 };
 
 export interface ApproachShot {
@@ -30,6 +37,8 @@ export interface ApproachAdvice {
   /** Carry and roll are plays-like yards. */
   carryYd: number;
   rollYd: number;
+  /** How far past the pin the ball stops, where the front forces a longer carry. */
+  runPastYd: number;
   /** Where to land the ball, measured on the ground. */
   landAtYd: number;
   apexYd: number;
@@ -39,7 +48,10 @@ export interface ApproachAdvice {
   outOfRange: boolean;
   shortByYd: number;
   nextClub: { name: string; powerPct: number } | null;
+  partSwing: PartSwing | null;
 }
+
+type Flight = Pick<ApproachAdvice, 'carryYd' | 'landAtYd' | 'rollYd' | 'apexYd'>;
 
 export type ApproachFault = 'pin_before_front' | 'too_short';
 
@@ -51,18 +63,19 @@ export function planApproach(shot: ApproachShot, clubs: readonly Club[] = []): A
     0,
     MAX_ROLL_SHARE,
   );
-  const carryYd = roundTo(
-    Math.max(frontYd + elevationYd + FRONT_MARGIN_YD, playsLikeYd * (1 - rollShare)),
-  );
-  const pick = pickClub(carryYd, clubs);
-  const next = pick && nextClubUp(carryYd, pick.club, clubs);
+  const pinHighCarryYd = roundTo(playsLikeYd * (1 - rollShare));
+  const carryYd = Math.max(roundTo(frontYd + elevationYd + FRONT_MARGIN_YD), pinHighCarryYd);
+  const playable = playableClubs(clubs);
+  const pick = pickClub(carryYd, playable);
+  const next = pick && nextClubUp(carryYd, pick.club, playable);
   const isPartial = pick !== null && pick.powerPct < FULL_SWING_PCT;
   const shortByYd = pick?.shortByYd ?? 0;
 
   return {
     playsLikeYd,
     carryYd,
-    rollYd: Math.max(0, settle(playsLikeYd - carryYd)),
+    rollYd: Math.max(0, settle(playsLikeYd - pinHighCarryYd)),
+    runPastYd: carryYd - pinHighCarryYd,
     landAtYd: settle(carryYd - elevationYd),
     apexYd: settle(carryYd * (isPartial ? APEX_SHARE.partial : APEX_SHARE.full)),
     clubId: pick?.club.id ?? null,
@@ -71,7 +84,30 @@ export function planApproach(shot: ApproachShot, clubs: readonly Club[] = []): A
     outOfRange: shortByYd > 0,
     shortByYd,
     nextClub: next && { name: next.club.name, powerPct: next.powerPct },
+    partSwing: findPartSwing(carryYd, playable),
   };
+}
+
+/** What the plan's club really does. The roll is the green's, so a ball that lands short has none. */
+export function actualFlight(plan: ApproachShot & ApproachAdvice): Flight {
+  if (!plan.outOfRange) return plan;
+  const carryYd = plan.carryYd - plan.shortByYd;
+  const landAtYd = Math.max(1, settle(plan.landAtYd - plan.shortByYd));
+  return {
+    carryYd,
+    landAtYd,
+    rollYd: landAtYd < plan.frontYd ? 0 : plan.rollYd,
+    apexYd: (plan.apexYd * carryYd) / plan.carryYd,
+  };
+}
+
+/** A soft shot as a chip, landed just on the green. Null for one that the chip calculator cannot take. */
+export function asChip(plan: ApproachShot & ApproachAdvice): ChipShot | null {
+  const { frontYd, pinYd, slopePct, powerPct } = plan;
+  if (powerPct === null || powerPct >= CHIP_UNDER_POWER_PCT) return null;
+  const carryYd = settle(clamp(frontYd + FRONT_MARGIN_YD, pinYd - RANGES.chipRollYd.max, pinYd));
+  if (carryYd > RANGES.chipCarryYd.max) return null;
+  return { carryYd, rollYd: settle(pinYd - carryYd), slopePct };
 }
 
 /** Why distances that are each in range make no shot together. */

@@ -5,6 +5,7 @@ test.each([
   [5, 20, -4, 2, 'PW', 'standard', false],
   [4, 10, 3, 4, '8-iron', 'bump_and_run', false],
   [20, 2, -2, -1, 'SW', 'high_flight', true],
+  [20, 2, 6, 0, 'SW', 'high_flight', false],
   [2, 30, 0, 15, '6-iron', 'bump_and_run', true],
   [5, 20, -1.9, 4, '8-iron', 'bump_and_run', false],
   [10, 0, -1, 0, 'SW', 'high_flight', false],

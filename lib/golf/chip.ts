@@ -1,4 +1,4 @@
-import type { Club } from './bag';
+import { playableClubs, type Club } from './bag';
 import { RANGES } from './ranges';
 import { clamp, roundTo, settle } from './rounding';
 
@@ -27,15 +27,14 @@ export interface ChipAdvice {
 
 export function planChip(shot: ChipShot, clubs: readonly Club[] = []): ChipAdvice {
   const slopeSteps = Math.trunc(settle(shot.slopePct / SLOPE_PCT_PER_CLUB));
-  const ratio = roundTo(shot.rollYd / shot.carryYd) + slopeSteps;
+  const levelRatio = roundTo(shot.rollYd / shot.carryYd);
+  // With no roll, there is nothing for an upslope to shorten.
+  const ratio = levelRatio + (levelRatio === 0 ? Math.min(0, slopeSteps) : slopeSteps);
   const chipNumber = chipNumberFor(ratio);
-  const [own] = clubs
-    .filter((club) => club.chipNumber === chipNumber)
-    .sort((a, b) => a.sortOrder - b.sortOrder);
 
   return {
     ratio,
-    club: own?.name ?? standardClubName(chipNumber),
+    club: chipClub(chipNumber, clubs)?.name ?? standardClubName(chipNumber),
     technique: techniqueFor(ratio),
     outsideRule: chipNumber !== RULE_TOTAL - ratio,
   };
@@ -45,7 +44,14 @@ export function standardClubName(chipNumber: number): string {
   return WEDGE_NAMES[chipNumber] ?? `${chipNumber}-iron`;
 }
 
-function chipNumberFor(ratio: number): number {
+/** The first club in the bag with this number. */
+export function chipClub(chipNumber: number, clubs: readonly Club[]): Club | undefined {
+  return playableClubs(clubs)
+    .filter((club) => club.chipNumber === chipNumber)
+    .sort((a, b) => a.sortOrder - b.sortOrder)[0];
+}
+
+export function chipNumberFor(ratio: number): number {
   return clamp(RULE_TOTAL - ratio, RANGES.chipNumber.min, RANGES.chipNumber.max);
 }
 

@@ -52,6 +52,7 @@ export type Lie = (typeof LIES)[number];
 export type Terrain = (typeof TERRAINS)[number];
 export type WindDirection = (typeof WIND_DIRECTIONS)[number];
 export type PinPosition = (typeof PIN_POSITIONS)[number];
+export type PinDepth = 'front' | 'middle' | 'back';
 
 const LIE_SHARE: Partial<Record<Lie, number>> = {
   first_cut: 0.02,
@@ -82,40 +83,43 @@ export interface ShotConditions {
 
 export interface ShotEstimate {
   playsLikeYd: number;
-  /** Whole yards, which with the distance add up to the plays-like figure. */
+  /** With the distance, these add up to the plays-like figure. */
   adjustments: { wind: number; elevation: number; lie: number; terrain: number };
   /** How far to aim off for the crosswind: right is positive. */
   aimOffYd: number;
-  /** Greenside sand and short shots get technique, with no wind figure or full-swing club. */
+  /** Greenside sand and short shots get technique, with no adjustment or full-swing club. */
   isFeelShot: boolean;
 }
 
 export function estimateShot(shot: ShotConditions): ShotEstimate {
-  const { distanceYd } = shot;
-  const isFeelShot = isSplashLie(shot.lie) || distanceYd < FEEL_SHOT_UNDER_YD;
-  const windMph = isFeelShot ? 0 : shot.windMph;
+  const { distanceYd, windMph } = shot;
+  if (shot.lie === 'greenside_bunker' || distanceYd < FEEL_SHOT_UNDER_YD) {
+    // The rules of thumb are for a ball in full flight: by them, a chip down a bank plays nothing.
+    const adjustments = { wind: 0, elevation: 0, lie: 0, terrain: 0 };
+    return { playsLikeYd: distanceYd, adjustments, aimOffYd: 0, isFeelShot: true };
+  }
+
   const angle = (windDegrees(shot.windDir) * Math.PI) / 180;
   const headMph = windMph * Math.cos(angle);
   const windShare = headMph * (headMph > 0 ? HEADWIND_SHARE_PER_MPH : TAILWIND_SHARE_PER_MPH);
 
   const adjustments = {
     wind: roundTo(distanceYd * windShare),
-    elevation: roundTo(shot.elevationYd),
+    elevation: shot.elevationYd,
     lie: roundTo(distanceYd * (LIE_SHARE[shot.lie] ?? 0)),
     terrain: roundTo(distanceYd * (TERRAIN_SHARE[shot.terrain] ?? 0)),
   };
 
   return {
-    playsLikeYd: Math.max(1, roundTo(distanceYd + sum(Object.values(adjustments)))),
+    playsLikeYd: Math.max(1, sum([distanceYd, ...Object.values(adjustments)])),
     adjustments,
     aimOffYd: roundTo(distanceYd * windMph * Math.sin(angle) * DRIFT_SHARE_PER_MPH),
-    isFeelShot,
+    isFeelShot: false,
   };
 }
 
-/** Lies in which the club strikes the sand and never the ball. */
-export function isSplashLie(lie: Lie): boolean {
-  return lie === 'greenside_bunker' || lie === 'plugged';
+export function pinDepth(position: PinPosition): PinDepth {
+  return position.split('_')[0] as PinDepth;
 }
 
 /** Clockwise from a headwind. */

@@ -16,7 +16,7 @@ function range(min: number, max: number, measure: Measure, imperial = 1, metric 
 }
 
 export const RANGES = {
-  steps: { ...range(0.5, 40, 'count', 0.5), multipleOf: 0.5 },
+  steps: { ...range(0.5, 40, 'steps', 0.5), multipleOf: 0.5 },
   stimp: range(6, 15, 'count', 0.5),
   slopePct: range(-6, 6, 'percent'),
   lengthPct: { ...range(1, 100, 'percent', 5), multipleOf: 1 },

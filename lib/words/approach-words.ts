@@ -1,32 +1,59 @@
 import type { ApproachPlan } from '@/lib/data/records';
 import { amount, amountParts, dotted, elevationWords, slopeWords } from '@/lib/format/amounts';
-import type { ApproachAdvice, ApproachShot } from '@/lib/golf/approach';
+import { PART_SWING_WORDS } from '@/lib/format/swings';
+import { actualFlight, type ApproachAdvice, type ApproachShot } from '@/lib/golf/approach';
+import type { PartSwing } from '@/lib/golf/bag';
 import type { Units } from '@/lib/golf/units';
 
-/** "PW 94%", or the carry where there is no club to name. */
-export function approachHeadline(plan: ApproachAdvice, units: Units): string {
+const FAST_FROM_STIMP = 11;
+
+type Plan = ApproachShot & ApproachAdvice;
+
+/** "PW" and "94%", or the carry where there is no club to name. */
+export function approachHeadline(plan: ApproachAdvice, units: Units): [string, string] {
   return plan.clubName === null
-    ? `Carry ${amountParts(plan.carryYd, 'yards', units).value}`
-    : `${plan.clubName} ${plan.powerPct}%`;
+    ? ['Carry', amountParts(plan.carryYd, 'yards', units).value]
+    : [plan.clubName, `${plan.powerPct}%`];
 }
 
-/** The shortfall, or else the next club up. */
+/** The shortfall, or else another way to hit the shot. */
 export function approachAside(plan: ApproachAdvice, units: Units): string | null {
   if (plan.outOfRange) return outOfRangeWords(plan.shortByYd, units);
+  if (plan.partSwing) return partSwingWords(plan.partSwing);
   return plan.nextClub && `or ${plan.nextClub.name} at ${plan.nextClub.powerPct}%`;
+}
+
+export function partSwingWords({ name, length }: PartSwing): string {
+  return `or ${name}, ${PART_SWING_WORDS[length]}`;
 }
 
 export function outOfRangeWords(shortByYd: number, units: Units): string {
   return `Out of range · ${amount(shortByYd, 'yards', units)} short`;
 }
 
-/** The picture of an approach, in words. */
-export function describeArc(plan: ApproachShot & ApproachAdvice, units: Units): string {
+/** Where the ball ends up, and why if that is not by the pin. */
+export function finishWords(plan: Plan, units: Units): string {
+  const { frontYd, pinYd, runPastYd, slopePct, stimp } = plan;
   const yards = (value: number): string => amount(value, 'yards', units);
+  const onByYd = actualFlight(plan).landAtYd - frontYd;
+  if (onByYd < 0) return `Lands short: the green starts at ${yards(frontYd)}`;
+  if (plan.outOfRange) return 'Still lands on the green, short of the ideal spot';
+  if (runPastYd === 0) return `Lands ${yards(onByYd)} onto the green and stops by the pin`;
+
+  const pace = stimp >= FAST_FROM_STIMP ? 'fast ' : '';
+  const green = `${slopePct < 0 ? 'downhill ' : pace}green`;
+  const room = pinYd === frontYd ? 'no green' : `only ${yards(pinYd - frontYd)} of ${green}`;
+  return `May run ${yards(runPastYd)} past: ${room} before the pin`;
+}
+
+/** The picture of an approach, in words. */
+export function describeArc(plan: Plan, units: Units): string {
+  const yards = (value: number): string => amount(value, 'yards', units);
+  const { landAtYd, rollYd } = actualFlight(plan);
   return [
-    `The ball peaks at ${yards(plan.apexYd)}, lands at ${yards(plan.landAtYd)}`,
-    `and rolls ${yards(plan.rollYd)}. The green starts at ${yards(plan.frontYd)}`,
-    `and the pin is at ${yards(plan.pinYd)}. ${elevationWords(plan.elevationYd, units)}.`,
+    `The ball lands at ${yards(landAtYd)}${rollYd > 0 ? ` and rolls ${yards(rollYd)}` : ''}.`,
+    `The green starts at ${yards(plan.frontYd)} and the pin is at ${yards(plan.pinYd)}.`,
+    `Shot: ${elevationWords(plan.elevationYd, units)}. Green: ${slopeWords(plan.slopePct)}.`,
   ].join(' ');
 }
 
@@ -36,12 +63,16 @@ export function summarizeApproach(
 ): { result: string; shot: string } {
   const yards = (value: number): string => amount(value, 'yards', units);
   return {
-    result: dotted(approachHeadline(plan, units), plan.outOfRange && 'Out of range'),
+    result: dotted(
+      approachHeadline(plan, units).join(' '),
+      plan.partSwing && partSwingWords(plan.partSwing),
+      plan.outOfRange && 'Out of range',
+    ),
     shot: dotted(
       `pin ${yards(plan.pinYd)}`,
       plan.elevationYd !== 0 && elevationWords(plan.elevationYd, units),
       plan.slopePct !== 0 && `green ${slopeWords(plan.slopePct)}`,
-      `land it at ${yards(plan.landAtYd)}`,
+      `land it at ${yards(actualFlight(plan).landAtYd)}`,
     ),
   };
 }

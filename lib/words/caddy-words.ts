@@ -1,6 +1,8 @@
 import type { Advice } from '@/lib/caddy/contract';
 import type { AiConsult } from '@/lib/data/records';
-import { amount, amountParts, dotted, elevationWords, signed } from '@/lib/format/amounts';
+import { amount, dotted, elevationWords, signed, slopeWords } from '@/lib/format/amounts';
+import type { BagClub, KnownGreen } from '@/lib/golf/club-choice';
+import type { ClubKind } from '@/lib/golf/club-names';
 import type {
   Lie,
   PinPosition,
@@ -10,6 +12,8 @@ import type {
   WindDirection,
 } from '@/lib/golf/conditions';
 import { toShown, unitOf, type Units } from '@/lib/golf/units';
+
+import { outOfRangeWords, partSwingWords } from './approach-words';
 
 export const SECTION_TITLES: Record<keyof Advice, string> = {
   setup: 'Setup',
@@ -36,11 +40,8 @@ const CONSULT_STATUS: Record<AiConsult['status'], string> = {
   failed: 'Failed',
 };
 
-const IMPERIAL_FIGURE =
-  /\b(\d+(?:\.\d+)?)(?:(\s?[-–]\s?| to )(\d+(?:\.\d+)?))?[ -]?(yards?|yds?|mph)\b/gi;
-
 /** "ball_above_feet" as "Ball above feet". */
-export function choiceWords(choice: Lie | Terrain | PinPosition): string {
+export function choiceWords(choice: Lie | Terrain | PinPosition | ClubKind): string {
   return choice.charAt(0).toUpperCase() + choice.slice(1).replaceAll('_', ' ');
 }
 
@@ -64,36 +65,53 @@ function terrainWords(terrain: Terrain): string {
 /** "wind +15 · lie +8". */
 export function adjustmentWords({ adjustments }: ShotEstimate, units: Units): string {
   const unit = unitOf('yards', units);
-  const items = Object.entries(adjustments).map(
-    ([cause, yards]) => yards !== 0 && `${cause} ${signed(toShown(yards, unit, 1))}`,
-  );
+  const items = Object.entries(adjustments).map(([cause, yards]) => {
+    const shown = toShown(yards, unit, 1);
+    return shown !== 0 && `${cause} ${signed(shown)}`;
+  });
   return dotted(...items);
 }
 
-export function aimOffWords({ aimOffYd }: ShotEstimate, units: Units): string | null {
+export function aimOffWords(aimOffYd: number, units: Units): string | null {
   if (aimOffYd === 0) return null;
   return `aim ${amount(Math.abs(aimOffYd), 'yards', units)} ${aimOffYd > 0 ? 'right' : 'left'}`;
 }
 
-/** The caddy is never told the golfer's units, so its yards and mph are converted for display. */
-export function inGolfersUnits(advice: string, units: Units): string {
-  if (units === 'imperial') return advice;
-  return advice.replace(
-    IMPERIAL_FIGURE,
-    (_, from: string, link: string | undefined, to: string | undefined, unit: string) => {
-      const measure = unit.toLowerCase() === 'mph' ? 'mph' : 'yards';
-      const lead = link ? amountParts(Number(from), measure, units).value + link : '';
-      return lead + amount(Number(to ?? from), measure, units);
-    },
+/** "97%", or "lay-up". Nobody calls a full drive on a long hole a lay-up. */
+export function powerWords({ powerPct, leavesYd, kind }: BagClub): string {
+  return leavesYd === undefined || kind === 'driver' ? `${powerPct}%` : 'lay-up';
+}
+
+/** What the golfer's club does: "Carry 140 yd · roll 15 yd", or "Out of range · leaves 87 yd". */
+export function clubOutcomeWords(club: BagClub, units: Units): string {
+  const { flight, partSwing, leavesYd, shortByYd } = club;
+  const yards = (value: number): string => amount(value, 'yards', units);
+  if (leavesYd !== undefined) return `Out of range · leaves ${yards(leavesYd)}`;
+  if (!flight) return shortByYd > 0 ? outOfRangeWords(shortByYd, units) : '';
+  return dotted(
+    `Carry ${yards(flight.carryYd)}${shortByYd > 0 ? `, ${yards(shortByYd)} short` : ''}`,
+    `roll ${yards(flight.rollYd)}`,
+    partSwing && partSwingWords(partSwing),
   );
+}
+
+export function knownGreenWords({ frontGapYd, slopePct }: KnownGreen, units: Units): string {
+  const gap = amount(frontGapYd, 'yards', units);
+  const slope = slopePct === 0 ? '' : `, ${slopeWords(slopePct)}`;
+  return `From Approach: ${gap} of green before the pin${slope}.`;
 }
 
 export function summarizeConsult(
   consult: AiConsult,
   units: Units,
 ): { result: string; shot: string } {
+  const { status, bagClub } = consult;
   return {
-    result: dotted(CONSULT_STATUS[consult.status], consult.bagClub?.name),
+    result: dotted(
+      CONSULT_STATUS[status],
+      bagClub && `${bagClub.name} ${powerWords(bagClub)}`,
+      bagClub?.leavesYd !== undefined && `leaves ${amount(bagClub.leavesYd, 'yards', units)}`,
+    ),
     shot: shotSummary(consult, units),
   };
 }

@@ -2,15 +2,38 @@ import * as v from 'valibot';
 
 import { questionFields } from '@/lib/caddy/contract';
 import type { Table } from '@/lib/data/pages';
+import { CLUB_KINDS } from '@/lib/golf/club-names';
+import { numberIn } from '@/lib/golf/range-schema';
+import { RANGES } from '@/lib/golf/ranges';
 
+import { partSwing } from './club-yardage';
 import { figure, optionalText, RECORD_PAGES, recordFields } from './fields';
+
+const bagClub = v.object({
+  name: v.string(),
+  powerPct: figure,
+  shortByYd: figure,
+  kind: v.optional(v.picklist(CLUB_KINDS)),
+  flight: v.optional(v.object({ carryYd: figure, rollYd: figure, runPastYd: figure })),
+  partSwing: v.optional(partSwing),
+  leavesYd: v.optional(figure),
+});
+
+const green = v.object({
+  frontGapYd: numberIn(RANGES.frontYd),
+  slopePct: numberIn(RANGES.slopePct),
+  /** Null follows today's stimp. */
+  stimp: v.nullable(numberIn(RANGES.stimp)),
+});
 
 const aiConsultSchema = v.object({
   ...recordFields,
   ...questionFields,
   kind: v.literal('caddy'),
   /** The golfer's own club for the shot. It stays on the phone. */
-  bagClub: v.nullable(v.object({ name: v.string(), powerPct: figure, shortByYd: figure })),
+  bagClub: v.nullable(bagClub),
+  /** The green as Approach handed it over. It stays on the phone too. */
+  green: v.nullable(green),
   status: v.picklist(['draft', 'pending', 'answered', 'failed']),
   /** Names the request whose reply this record will take. */
   attemptId: optionalText,
@@ -29,7 +52,7 @@ export const AI_CONSULTS: Table<AiConsult> = {
   name: 'aiConsults',
   schema: aiConsultSchema,
   pages: RECORD_PAGES,
-  fromFormat1: (row) => ({ note: '', ...row }),
+  fromFormat1: (row) => ({ note: '', green: null, ...row }),
 };
 
 /** The fields that asking fills in, as they stand on a draft. */

@@ -3,7 +3,9 @@ import * as v from 'valibot';
 import type { Table } from '@/lib/data/pages';
 import { numberIn } from '@/lib/golf/range-schema';
 import { RANGES } from '@/lib/golf/ranges';
+import { roundTo } from '@/lib/golf/rounding';
 
+import { partSwing } from './club-yardage';
 import { figure, optionalText, RECORD_PAGES, recordFields } from './fields';
 
 const approachPlanSchema = v.object({
@@ -17,6 +19,7 @@ const approachPlanSchema = v.object({
   playsLikeYd: figure,
   carryYd: figure,
   rollYd: figure,
+  runPastYd: figure,
   landAtYd: figure,
   apexYd: figure,
   clubId: optionalText,
@@ -25,7 +28,9 @@ const approachPlanSchema = v.object({
   outOfRange: v.boolean(),
   shortByYd: figure,
   nextClub: v.nullable(v.object({ name: v.string(), powerPct: figure })),
+  partSwing,
 });
+const distances = v.pick(approachPlanSchema, ['playsLikeYd', 'carryYd']);
 
 export type ApproachPlan = v.InferOutput<typeof approachPlanSchema>;
 
@@ -33,4 +38,10 @@ export const APPROACH_PLANS: Table<ApproachPlan> = {
   name: 'approachPlans',
   schema: approachPlanSchema,
   pages: RECORD_PAGES,
+  fromFormat1(row) {
+    if (!v.is(distances, row)) return row;
+    // Format 1 ended the roll at the pin, so only its carry can go past.
+    const runPastYd = Math.max(0, roundTo(row.carryYd - row.playsLikeYd));
+    return { runPastYd, partSwing: null, ...row };
+  },
 };
