@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useViewport } from '@/components/ui/layout/use-viewport';
 import { AppText } from '@/components/ui/text/app-text';
-import { CORNER, colors, space } from '@/constants/theme';
+import { CORNER, colors } from '@/constants/theme';
 
 import { optionColor, OptionTile } from './option-tile';
 
@@ -39,7 +39,7 @@ export function Segmented<T>({ label, choices, value, onChange }: ChoiceProps<T>
               {choice.label}
             </AppText>
             {choice.detail && (
-              <AppText variant="fine" color={optionColor(isChosen)}>
+              <AppText variant="fine" color={optionColor(isChosen)} style={styles.detail}>
                 {choice.detail}
               </AppText>
             )}
@@ -53,6 +53,11 @@ export function Segmented<T>({ label, choices, value, onChange }: ChoiceProps<T>
 const styles = StyleSheet.create({
   track: { borderRadius: CORNER, backgroundColor: colors.recess },
   row: { flexDirection: 'row' },
+  detail: { textAlign: 'center' },
   share: { flex: 1 },
-  segment: { padding: space.xs, borderColor: colors.recess, backgroundColor: colors.recess },
+  segment: {
+    padding: 2,
+    borderColor: colors.recess,
+    backgroundColor: colors.recess,
+  },
 });

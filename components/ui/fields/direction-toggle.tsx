@@ -13,12 +13,14 @@ interface DirectionToggleProps {
   name: string;
   value: Entry;
   directions: Directions;
+  /** Puts the icon above a smaller word, to fit beside a number. */
+  isStacked?: boolean;
   onFlip: (value: number) => void;
 }
 
 /** Says which way a signed value goes, and turns it round at a tap. */
 export function DirectionToggle(props: DirectionToggleProps): ReactElement {
-  const { name, value, directions, onFlip } = props;
+  const { name, value, directions, isStacked, onFlip } = props;
   const sign = isValid(value) ? Math.sign(value) : 0;
   const word = isValid(value) ? directionWord(sign, directions) : '';
   const opposite = directionWord(-sign, directions).toLowerCase();
@@ -28,10 +30,12 @@ export function DirectionToggle(props: DirectionToggleProps): ReactElement {
     <Tappable
       label={sign === 0 ? `${name}: ${word}` : `${name}: ${word}. Switch to ${opposite}`}
       disabled={sign === 0}
-      style={styles.toggle}
+      style={isStacked ? styles.stacked : styles.toggle}
       onPress={flip}
     >
-      <AppText variant="link">{word}</AppText>
+      <AppText variant={isStacked ? 'fine' : 'link'} color={colors.pine}>
+        {word}
+      </AppText>
       {sign !== 0 && <Icon name="repeat" size={13} color={colors.pine} />}
     </Tappable>
   );
@@ -39,4 +43,12 @@ export function DirectionToggle(props: DirectionToggleProps): ReactElement {
 
 const styles = StyleSheet.create({
   toggle: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stacked: {
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    marginRight: space.xs,
+    paddingBottom: 5,
+  },
 });

@@ -1,73 +1,56 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { optionColor, OptionTile } from '@/components/ui/buttons/option-tile';
-import { Row } from '@/components/ui/layout/row';
 import { useViewport } from '@/components/ui/layout/use-viewport';
 import { AppText } from '@/components/ui/text/app-text';
-import { Icon } from '@/components/ui/text/icon';
-import { colors, serif, space, TOUCH_SIZE } from '@/constants/theme';
+import { space, TOUCH_SIZE } from '@/constants/theme';
+import { useUnits } from '@/lib/data/profile';
 import { directionWord, withHalves, withUnit, type Directions } from '@/lib/format/amounts';
 import { isValid, thumbValues } from '@/lib/forms/entry';
-import { toShown, type Unit } from '@/lib/golf/units';
+import { clamp } from '@/lib/golf/rounding';
+import { toShown, unitOf, type Unit } from '@/lib/golf/units';
 import { useStableCallback } from '@/lib/use-stable-callback';
 
-import { BareInput } from './bare-input';
-import { DirectionToggle } from './direction-toggle';
-import { FieldProblem } from './field-problem';
-import { useNumberField, type NumberFieldProps } from './use-number-field';
+import { NUMBER_WIDTH, NumberRow, type NumberRowProps } from './number-row';
 import { useStripScroll } from './use-strip-scroll';
 
-const TILE = { width: 48, height: 48, gap: 6 };
+/** A strip scrolls in notches of half a tile, and holds its chosen tile this many from the left. */
+const LEAD_NOTCHES = 4;
 /** Tiles are drawn this far either side of the middle: about a screen beyond each edge. */
-const DRAWN_TILES = 11;
-/** Down to this width a hint wraps in its place, and does not push the strip from under the thumb. */
-const HINT_WIDTH = 80;
+const DRAWN_TILES = 10;
 
-/** A strip of values to tap or slide, under a number that can be typed. */
-export function NumberStrip(props: NumberFieldProps & { hint?: string | null }): ReactElement {
-  const { label, hint, range, value, directions, onChange } = props;
-  const { name, units, unit, input, problem } = useNumberField(props);
-  const { width, fontScale, isShort } = useViewport();
+/** A strip of values to tap or slide, beside a number that can be typed. */
+export function NumberStrip(props: NumberRowProps): ReactElement {
+  const { label, spokenLabel: name = label, range, value, directions, onChange } = props;
+  const units = useUnits();
+  const unit = unitOf(range.measure, units);
+  const { width, fontScale, isLargeType } = useViewport();
   const values = useMemo(() => thumbValues(range, units), [range, units]);
-  const tileWidth = TILE.width * fontScale;
-  const pitch = tileWidth + TILE.gap;
-  const leadIn = (width - tileWidth) / 2;
+  const stripWidth = width - space.md - (isLargeType ? 0 : NUMBER_WIDTH * fontScale);
+  const tileWidth = TOUCH_SIZE * fontScale;
+  const notch = (tileWidth + space.xs) / 2;
 
-  const { scroller, handlers, nearMiddle, release } = useStripScroll({
-    pitch,
-    chosen: isValid(value) ? nearestIndex(values, value) : null,
-    onSlide: (stop) => onChange(values[stop] ?? (stop < 0 ? range.min : range.max), 'thumb'),
-  });
+  // A strip that rests at zero would be half empty. So it starts at the left, and its first tiles
+  // pass in one notch each while the choice drifts to the middle.
+  const quickTiles = range.min === 0 ? LEAD_NOTCHES : 0;
+  const notchOf = (index: number): number => Math.max(index, 2 * index - quickTiles);
+  const indexAt = (stop: number): number =>
+    clamp(Math.min(stop, Math.floor((stop + quickTiles) / 2)), 0, values.length - 1);
 
-  const onPick = useStableCallback((picked: number) => {
-    release();
-    onChange(picked, 'thumb');
+  const { scroller, handlers, nearMiddle } = useStripScroll({
+    pitch: notch,
+    chosen: isValid(value) ? notchOf(nearestIndex(values, value)) : null,
+    onSlide(stop) {
+      const slidTo = values[indexAt(stop)] ?? range.min;
+      if (slidTo !== value) onChange(slidTo, 'thumb');
+    },
   });
+  const middle = indexAt(nearMiddle);
+  const onPick = useStableCallback((picked: number) => onChange(picked, 'thumb'));
 
   return (
-    <View>
-      <Row>
-        <AppText variant="caption">{label}</AppText>
-        {hint && (
-          <AppText variant="small" style={{ flexGrow: 1, flexBasis: HINT_WIDTH * fontScale }}>
-            {hint}
-          </AppText>
-        )}
-        <View style={styles.typed}>
-          {directions && (
-            <DirectionToggle name={name} value={value} directions={directions} onFlip={onPick} />
-          )}
-          <BareInput
-            {...input}
-            style={[styles.input, { width: 54 * fontScale }, !!problem && styles.invalid]}
-          />
-          <AppText variant="link" aria-hidden>
-            {unit.symbol}
-          </AppText>
-          <Icon name="edit-2" size={12} color={colors.caption} />
-        </View>
-      </Row>
+    <NumberRow {...props}>
       <ScrollView
         ref={scroller}
         horizontal
@@ -79,25 +62,20 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
         decelerationRate="fast"
         style={styles.strip}
         contentContainerStyle={{
-          width: width + pitch * (values.length - 1),
-          height: (isShort ? TOUCH_SIZE : TILE.height) * fontScale,
+          width: stripWidth + notch * notchOf(values.length - 1),
+          height: tileWidth,
         }}
         {...handlers}
       >
-        <View style={[styles.leadIn, { width: leadIn - TILE.gap }]}>
-          <AppText variant="fine" aria-hidden style={styles.leadInText}>
-            Tap or slide
-          </AppText>
-        </View>
         {values.map(
           (each, index) =>
-            Math.abs(index - nearMiddle) <= DRAWN_TILES && (
+            Math.abs(index - middle) <= DRAWN_TILES && (
               <Tile
                 key={each}
                 value={each}
                 unit={unit}
                 directions={directions}
-                left={leadIn + index * pitch}
+                left={(LEAD_NOTCHES - quickTiles + 2 * index) * notch}
                 width={tileWidth}
                 isChosen={each === value}
                 onPick={onPick}
@@ -105,8 +83,7 @@ export function NumberStrip(props: NumberFieldProps & { hint?: string | null }):
             ),
         )}
       </ScrollView>
-      <FieldProblem text={problem} />
-    </View>
+    </NumberRow>
   );
 }
 
@@ -149,24 +126,6 @@ function nearestIndex(values: readonly number[], target: number): number {
 }
 
 const styles = StyleSheet.create({
-  typed: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.xs,
-    marginLeft: 'auto',
-  },
-  input: {
-    minHeight: TOUCH_SIZE,
-    padding: 0,
-    textAlign: 'right',
-    fontFamily: serif.bold,
-    fontSize: 18,
-    color: colors.pine,
-  },
-  invalid: { color: colors.error },
-  strip: { flexGrow: 0, marginHorizontal: -space.md },
-  leadIn: { justifyContent: 'center', paddingRight: space.sm },
-  leadInText: { textAlign: 'right' },
+  strip: { flexGrow: 0, marginRight: -space.md },
   tile: { position: 'absolute', top: 0, bottom: 0 },
 });
