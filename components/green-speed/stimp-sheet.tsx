@@ -1,12 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/buttons/button';
 import { NumberStrip } from '@/components/ui/fields/number-strip';
 import { useStoredEntry } from '@/components/ui/fields/use-stored-entry';
 import { Sheet } from '@/components/ui/layout/sheet';
-import { AppText } from '@/components/ui/text/app-text';
+import { useProfile } from '@/lib/data/profile';
 import { isValid } from '@/lib/forms/entry';
 import { RANGES } from '@/lib/golf/ranges';
+
+import { CalibrateFirst } from './calibrate-first';
+import { GreenSpeedNote } from './green-speed-note';
+import { SpeedFinder } from './speed-finder';
 
 interface StimpSheetProps {
   stimp: number;
@@ -16,15 +20,35 @@ interface StimpSheetProps {
 
 export function StimpSheet({ stimp, onStore, onClose }: StimpSheetProps): ReactElement {
   const { problem, ...field } = useStoredEntry(stimp, onStore);
+  const putter = useProfile((profile) => profile.putter);
+  const [isFinding, setFinding] = useState(false);
+
+  // One sheet changes its content, because iOS cannot present a modal while another is leaving.
+  if (isFinding) {
+    return (
+      <Sheet title="Today’s speed" actions={null} onClose={onClose}>
+        {putter ? (
+          <SpeedFinder putter={putter} onStore={onStore} onDone={onClose} />
+        ) : (
+          <CalibrateFirst onLeave={onClose} />
+        )}
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title="Green speed"
       problem={problem}
       onClose={onClose}
-      actions={<Button label="Done" disabled={!isValid(field.value)} onPress={onClose} />}
+      actions={
+        <>
+          <Button look="secondary" label="Find today’s speed" onPress={() => setFinding(true)} />
+          <Button label="Done" disabled={!isValid(field.value)} onPress={onClose} />
+        </>
+      }
     >
-      <AppText variant="small">About 8 is slow, 10 is medium and 12 is fast.</AppText>
       <NumberStrip label="Stimp" range={RANGES.stimp} {...field} />
+      <GreenSpeedNote stimp={field.value} />
     </Sheet>
   );
 }

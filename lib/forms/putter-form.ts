@@ -1,4 +1,3 @@
-import type { Preferences } from '@/lib/data/schemas/settings';
 import type { PutterReference } from '@/lib/golf/putt';
 import { RANGES } from '@/lib/golf/ranges';
 import type { Units } from '@/lib/golf/units';
@@ -21,12 +20,13 @@ export type PutterValues = Record<keyof PutterReference, Entry>;
 
 export function putterValues(
   saved: PutterReference | null,
-  { units, defaultStimp }: Preferences,
+  units: Units,
+  todayStimp: number,
 ): PutterValues {
   const { backstroke, roll } = PUTTER_START[units];
   return {
     backstrokeIn: saved?.backstrokeIn ?? fromShown(backstroke, RANGES.backstrokeIn, units),
     rollFt: saved?.rollFt ?? fromShown(roll, RANGES.rollFt, units),
-    stimp: saved?.stimp ?? defaultStimp,
+    stimp: saved?.stimp ?? todayStimp,
   };
 }
