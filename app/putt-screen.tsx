@@ -12,29 +12,31 @@ import { useWrite } from '@/components/ui/hooks/use-write';
 import { Covered } from '@/components/ui/layout/covered';
 import { changeSettings, useProfile } from '@/lib/data/profile';
 import { useTodayStimp } from '@/lib/data/today-stimp';
-import { evaluatePutt, PUTT_FORM, savedPutt, type PuttValues } from '@/lib/forms/putt-form';
+import { switchToBreak, switchToSlope } from '@/lib/forms/putt-edits';
+import { PUTT_FORM, type PuttValues } from '@/lib/forms/putt-form';
 import { useShot } from '@/lib/shot/use-shot';
+import { useStableCallback } from '@/lib/use-stable-callback';
 
 export function PuttScreen(): ReactElement {
-  const { settings, putter } = useProfile();
+  const settings = useProfile((profile) => profile.settings);
   const shot = useShot(PUTT_FORM);
   const { values, outcome: reading, change, send } = shot;
   const todayStimp = useTodayStimp();
   const stimp = values.stimp ?? todayStimp;
-  const asSaved = shot.isChanged ? null : shot.record;
-  const { foundBreaks } = asSaved
-    ? savedPutt(asSaved)
-    : evaluatePutt({ ...values, stimp }, settings, putter);
   const { attempt, problem } = useWrite();
 
   const fullRead = shot.showsResult ? reading.value : undefined;
   const adjust = (): void => send({ type: 'show', showsResult: false });
   useBackAction(fullRead && !shot.isReopened ? adjust : null);
 
-  function chooseBreakEntry(breakEntry: PuttValues['breakEntry']): void {
-    change({ breakEntry });
+  const chooseBreakEntry = useStableCallback((breakEntry: PuttValues['breakEntry']) => {
+    change((now) =>
+      breakEntry === 'slope'
+        ? switchToSlope(now)
+        : switchToBreak(now, reading.value, settings.units),
+    );
     void attempt(() => changeSettings({ breakEntry }));
-  }
+  });
 
   const nextPutt = (
     <Button look="secondary" label="Next putt" onPress={() => send({ type: 'next' })} />
@@ -62,7 +64,12 @@ export function PuttScreen(): ReactElement {
         shot={shot}
         title="Putt"
         accessory={<StimpButton own={values.stimp} change={change} />}
-        pinned={<PuttGlance reading={reading} />}
+        pinned={
+          <PuttGlance
+            reading={reading}
+            selected={values.segments.length > 1 ? values.selected : undefined}
+          />
+        }
         problem={problem}
         actions={
           <>
@@ -79,7 +86,6 @@ export function PuttScreen(): ReactElement {
           values={values}
           stimp={stimp}
           stepLengthFt={(reading.value ?? settings).stepLengthFt}
-          foundBreaks={foundBreaks}
           change={change}
           onBreakEntry={chooseBreakEntry}
         />

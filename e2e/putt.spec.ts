@@ -1,44 +1,87 @@
 import { expect, test } from './fixtures';
-import { centerOf } from './golfer';
+import { centerOf, type Golfer } from './golfer';
+import { emulatePhone } from './phone';
+import { touchInTurn } from './touches';
 
-for (const [width, height, lastWholeTile] of [
-  [390, 844, '3 in'],
-  [360, 640, '2 in'],
+/** How far anything on the screen can be scrolled up or down. */
+const scrollRoom = (golfer: Golfer) =>
+  golfer.view.evaluate((view) =>
+    Math.max(
+      ...[...view.querySelectorAll('*')]
+        .filter((node) => /auto|scroll/.test(getComputedStyle(node).overflowY))
+        .map((node) => node.scrollHeight - node.clientHeight),
+    ),
+  );
+
+for (const [width, height] of [
+  [390, 844],
+  [360, 640],
 ] as const) {
-  test(`at ${width}×${height}, a single-break putt takes five touches, with no keyboard and no scrolling`, async ({
+  test(`inside the bars at ${width}×${height}, a single-break putt takes five touches, with no keyboard and no scrolling`, async ({
     golfer,
     page,
   }) => {
-    await page.setViewportSize({ width, height });
-    const touch = async (locator) => {
-      const { x, y } = await centerOf(locator);
-      await page.touchscreen.tap(x, y);
-    };
-    await touch(golfer.button(/^Putt Calculator/));
-    await expect(golfer.option('Steps', '5')).toBeInViewport();
-    await golfer.slide(await centerOf(golfer.option('Steps', '6')), { x: -230, y: 0 });
+    await emulatePhone(page, width, height);
+    await touchInTurn(golfer.button(/^Putt Calculator/));
+    await golfer.option('Steps', '6').tap({ trial: true });
+    await golfer.slide(await centerOf(golfer.option('Steps', '6')), { x: -218, y: 0 });
     await expect(golfer.field('Steps')).toHaveValue('7');
-    await touch(golfer.option('Slope', '2% Uphill'));
-    await touch(golfer.option('Side to aim', /^Aim left/));
-    await expect(golfer.option('Break', lastWholeTile)).toBeInViewport({ ratio: 1 });
-    await touch(golfer.option('Break', lastWholeTile));
+    await touchInTurn(
+      golfer.option('Slope', '2% Uphill'),
+      golfer.option('Side to aim', /^Aim left/),
+      golfer.option('Break', '4 in'),
+    );
 
-    await expect(golfer.answer).toContainText(`${lastWholeTile} left`);
+    await expect(golfer.answer).toContainText('4 in left');
     await expect(golfer.figure('Adjusted')).toContainText('24.4 ft');
     await expect(page.locator('input:focus')).toHaveCount(0);
+    expect(await scrollRoom(golfer)).toBe(0);
+
+    await touchInTurn(golfer.option('Read', 'By slope'), golfer.option('Side slope', '2%'));
+    await expect(golfer.figure('Pace')).toBeVisible();
+    expect(await scrollRoom(golfer)).toBe(0);
   });
 }
 
-test('on a narrow phone, a long hint leaves its number on the label’s line', async ({
+test('inside the bars at 390×844, a double breaker takes eight touches, and a triple needs no scrolling', async ({
   golfer,
   page,
 }) => {
-  await page.setViewportSize({ width: 320, height: 1000 });
+  await emulatePhone(page, 390, 844);
+  await touchInTurn(
+    golfer.button(/^Putt Calculator/),
+    golfer.option('Read', 'By slope'),
+    golfer.option('Steps', '6'),
+    golfer.option('Slope', '1% Uphill'),
+    golfer.option('Side slope', '1%'),
+    golfer.button('Add segment'),
+    golfer.option('Segment 2 side to aim', /^Aim left/),
+    golfer.option('Segment 2 side slope', '2%'),
+  );
+  await expect(golfer.option('Segment 2 slope', '1% Uphill')).toBeChecked();
+  await expect(
+    golfer.view.getByRole('img', { name: /curves left, then curves right. Aim: .* left/ }),
+  ).toBeVisible();
+
+  await touchInTurn(golfer.button('Add segment'), golfer.option('Segment 3 side slope', '2%'));
+  expect(await scrollRoom(golfer)).toBe(0);
+  const markY = async () => (await centerOf(golfer.view.getByTestId('marked-segment'))).y;
+  const atCup = await markY();
+  await touchInTurn(golfer.option('Segment', /^Segment 1/), golfer.option('Read', 'By break'));
+  await expect(golfer.field('Segment 1 break')).toBeVisible();
+  expect(await markY()).toBeGreaterThan(atCup + 60);
+  expect(await scrollRoom(golfer)).toBe(0);
+});
+
+test('a strip that starts at zero slides up from there, and all the way back', async ({
+  golfer,
+}) => {
   await golfer.open('Putt');
-  await golfer.setStimp(13);
-  await golfer.type({ Break: 45 });
-  const hint = await centerOf(golfer.view.getByText('45 in → 59 in at stimp 13'));
-  expect((await centerOf(golfer.field('Break'))).y).toBeCloseTo(hint.y, 0);
+  const from = await centerOf(golfer.option('Break', '4 in'));
+  await golfer.slide(from, { x: -218, y: 0 });
+  await expect(golfer.field('Break')).toHaveValue('6');
+  await golfer.slide({ ...from, x: 130 }, { x: 240, y: 0 });
+  await expect(golfer.field('Break')).toHaveValue('0');
 });
 
 test('a typed value between the tiles is kept, across tabs too', async ({ golfer }) => {
@@ -55,16 +98,18 @@ test('segments re-split by thumb, and Calculate waits for typed ones to total 10
 }) => {
   await golfer.open('Putt');
   await golfer.tap('Add segment');
-  await golfer.tap('Increase Segment 1 length');
-  await expect(golfer.field('Segment 2 length')).toHaveValue('45');
+  await golfer.tap('Increase Segment 2 length');
+  await golfer.choose('Segment', /^Segment 1/);
+  await expect(golfer.field('Segment 1 length')).toHaveValue('45');
 
   await golfer.type({ 'Segment 1 length': 25 });
-  await expect(golfer.view).toContainText('Segments total 70%');
+  await expect(golfer.view).toContainText('Segments total 80%');
   await expect(golfer.button('Calculate')).toBeDisabled();
+  await golfer.choose('Segment', /^Segment 2/);
   await golfer.type({ 'Segment 2 length': 75 });
   await expect(golfer.button('Calculate')).toBeEnabled();
 
-  await golfer.tap('Remove segment 1');
+  await golfer.tap('Remove segment 2');
   await expect(golfer.field('Break')).toBeVisible();
   await expect(golfer.button('Calculate')).toBeEnabled();
 });
@@ -83,6 +128,7 @@ test('Adjust comes back to the same place, and Next putt to the top of a blank f
   golfer,
   page,
 }) => {
+  await emulatePhone(page, 320, 568);
   await golfer.open('Putt');
   await golfer.tap('Add segment');
   await golfer.type({ Steps: 31, 'Segment 2 break': 40 });
@@ -97,27 +143,29 @@ test('Adjust comes back to the same place, and Next putt to the top of a blank f
 
   await golfer.tap('Calculate');
   await golfer.tap('Next putt');
-  for (const chosen of [golfer.option('Steps', '5'), golfer.option('Break', '0 in')]) {
-    await expect(chosen).toBeChecked();
-    await expect(chosen).toBeInViewport({ ratio: 1 });
-  }
+  await expect(golfer.option('Break', '0 in')).toBeChecked();
+  await expect(golfer.option('Steps', '5')).toBeChecked();
+  await expect(golfer.option('Steps', '5')).toBeInViewport({ ratio: 1 });
 });
 
-test('a double breaker is read by slope, overridden, and reopens as saved', async ({ golfer }) => {
+test('a double breaker by slope has one line, carries its aim to the read by break, and reopens as saved', async ({
+  golfer,
+}) => {
   await golfer.open('Putt');
-  await golfer.tap('Read by slope');
+  await golfer.choose('Read', 'By slope');
+  await golfer.type({ Steps: 6, 'Side slope': 2 });
   await golfer.tap('Add segment');
-  await golfer.choose('Segment 1 side to aim', /^Aim left/);
-  await golfer.choose('Segment 1 side slope', '1%');
-  await golfer.choose('Segment 2 side slope', '2%');
-  await expect(golfer.field('Segment 2 break')).toHaveValue('9.1');
-  await expect(golfer.answer).toContainText('4½ in right');
+  await golfer.choose('Segment 2 side to aim', /^Aim left/);
+  await golfer.type({ 'Segment 2 side slope': 4 });
+  await expect(golfer.answer).toContainText('9½ in left');
 
-  await golfer.type({ Slope: -2 });
-  await expect(golfer.field('Segment 2 break')).toHaveValue('12.6');
-  await golfer.type({ 'Segment 1 break': 2 });
-  await expect(golfer.answer).toContainText('11 in right');
+  await golfer.choose('Read', 'By break');
+  await expect(golfer.answer).toContainText('9½ in left');
+  await golfer.type({ 'Segment 2 break': 12 });
+  await expect(golfer.answer).toContainText('12 in left');
+  await golfer.choose('Read', 'By slope');
   await golfer.tap('Calculate');
+  await expect(golfer.view.getByText(/of the cup/)).toHaveText('1 finger, left of the cup');
   await golfer.save();
 
   await golfer.relaunch();
@@ -125,16 +173,36 @@ test('a double breaker is read by slope, overridden, and reopens as saved', asyn
   await expect(golfer.field('Side slope')).toBeVisible();
   await golfer.open('History');
   await golfer.rows.tap();
-  await expect(golfer.answer).toContainText('11 in right');
+  await expect(golfer.answer).toContainText('9½ in left');
   await golfer.tap('Adjust');
-  await expect(golfer.option('Segment 2 side slope', '2%')).toBeChecked();
-  await expect(golfer.field('Segment 1 break')).toHaveValue('2');
+  await expect(golfer.option('Segment 1 side slope', '2%')).toBeChecked();
+  await expect(golfer.option('Segment', 'Segment 2 · 4% left')).toBeVisible();
+});
+
+test('the ball rolls into the cup, again on a tap, and not at all under Reduce Motion', async ({
+  golfer,
+  page,
+}) => {
+  const ball = golfer.view.getByTestId('rolling-ball');
+  await golfer.open('Putt');
+  await golfer.tap('Calculate');
+  await expect(ball).toBeVisible();
+  await expect(ball).toBeHidden();
+  await golfer.tap('Roll the ball again');
+  await expect(ball).toBeVisible();
+
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await golfer.relaunch();
+  await golfer.open('Putt');
+  await golfer.tap('Calculate');
+  await expect(golfer.view).toContainText('Aim here');
+  await expect(ball).toHaveCount(0);
 });
 
 test('a slope that cannot hold the ball shows no aim', async ({ golfer }) => {
   await golfer.open('Putt');
   await golfer.setStimp(14);
-  await golfer.tap('Read by slope');
+  await golfer.choose('Read', 'By slope');
   await golfer.type({ 'Side slope': 6 });
   await expect(golfer.view).toContainText('the ball will not stop');
   await expect(golfer.answer).toHaveCount(0);
@@ -153,6 +221,6 @@ test('a double tap on Remove takes one segment', async ({ golfer }) => {
   await golfer.open('Putt');
   await golfer.tap('Add segment');
   await golfer.tap('Add segment');
-  await golfer.doubleTap('Remove segment 1');
+  await golfer.doubleTap('Remove segment 3');
   await expect(golfer.field('Segment 2 length')).toHaveValue('50');
 });

@@ -5,7 +5,7 @@ const SCREENS: Record<string, (golfer: Golfer) => Promise<unknown>> = {
   Putt: (golfer) => golfer.open('Putt'),
   'Putt by slope': async (golfer) => {
     await golfer.open('Putt');
-    await golfer.tap('Read by slope');
+    await golfer.choose('Read', 'By slope');
     await golfer.tap('Add segment');
   },
   Stimp: (golfer) => golfer.open('Putt').then(() => golfer.tap(/^Stimp/)),

@@ -3,33 +3,37 @@ import { StyleSheet, View } from 'react-native';
 
 import { LiveAnswer } from '@/components/ui/feedback/live-answer';
 import { NoAnswer } from '@/components/ui/feedback/no-answer';
-import { useBodyHeight } from '@/components/ui/layout/page';
 import { Row } from '@/components/ui/layout/row';
 import { useViewport } from '@/components/ui/layout/use-viewport';
 import { FRINGE_WIDTH, Turf } from '@/components/ui/pictures/turf';
 import { AppText } from '@/components/ui/text/app-text';
-import { Figure } from '@/components/ui/text/figure';
 import { useUnits } from '@/lib/data/profile';
 import type { PuttReading, Unsaved } from '@/lib/data/records';
 import { sketchPutt } from '@/lib/drawing/putt-sketch';
-import { amountParts } from '@/lib/format/amounts';
 import type { Outcome } from '@/lib/forms/entry';
-import { clamp } from '@/lib/golf/rounding';
 import { aimAtCup, aimHeadline, describePutt } from '@/lib/words/putt-words';
 
+import { PaceFigure } from './pace-figure';
 import { PuttPicture } from './putt-picture';
 import { StrokeFigure } from './stroke-figure';
+import { usePuttLayout } from './use-putt-layout';
 
-/** The height that a single-break putt's inputs need. The picture gets what is left. */
-const INPUTS_HEIGHT = 440;
 /** As a share of its height. A short picture is narrower too, so the words keep to one line. */
 const WIDEST_TURF = 0.66;
+/** From this height the aim is set larger, with its side on a second line. */
+const HERO_FROM = 216;
+
+interface PuttGlanceProps {
+  reading: Outcome<Unsaved<PuttReading>>;
+  /** The segment whose inputs show, where there are several. */
+  selected: number | undefined;
+}
 
 /** The live answer above the inputs. */
-export function PuttGlance({ reading }: { reading: Outcome<Unsaved<PuttReading>> }): ReactElement {
+export function PuttGlance({ reading, selected }: PuttGlanceProps): ReactElement {
   const units = useUnits();
   const { width: column, isLargeType } = useViewport();
-  const height = clamp(useBodyHeight() - INPUTS_HEIGHT, 128, 184);
+  const { glanceHeight: height } = usePuttLayout(selected !== undefined);
   const { value: putt, problem } = reading;
   if (!putt) return <NoAnswer problem={problem} height={height} />;
 
@@ -46,6 +50,7 @@ export function PuttGlance({ reading }: { reading: Outcome<Unsaved<PuttReading>>
           <PuttPicture
             {...size}
             sketch={sketchPutt(putt, size)}
+            marked={selected}
             description={describePutt(putt, units)}
           />
         </Turf>
@@ -53,13 +58,17 @@ export function PuttGlance({ reading }: { reading: Outcome<Unsaved<PuttReading>>
       <View style={styles.words}>
         <LiveAnswer spoken={`${headline}. ${atCup}`}>
           <AppText variant="caption">Aim, from center</AppText>
-          <AppText variant="answer" style={headline.length > 10 && styles.long}>
-            {headline}
-          </AppText>
+          {height >= HERO_FROM ? (
+            <AppText variant="hero">{headline.replace(/ (?=\S+$)/, ' \n')}</AppText>
+          ) : (
+            <AppText variant="answer" style={headline.length > 10 && styles.long}>
+              {headline}
+            </AppText>
+          )}
           <AppText variant="small">{atCup}</AppText>
         </LiveAnswer>
         <Row>
-          <Figure label="Adjusted" {...amountParts(putt.adjustedFt, 'feet', units)} />
+          <PaceFigure paceFt={putt.paceFt} adjustedFt={putt.adjustedFt} />
           <StrokeFigure strokeIn={putt.strokeIn} />
         </Row>
       </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -8,54 +8,59 @@ import { colors } from '@/constants/theme';
 import { discPath, pathThrough, type Size } from '@/lib/drawing/geometry';
 import type { PuttSketch } from '@/lib/drawing/putt-sketch';
 
-const BALL_RADIUS = 6;
-const CONTOURS = [0.3, 0.55, 0.8];
+export const BALL_RADIUS = 6;
 
-const drawStartLine = ({ line, aim }: PuttSketch): string => {
+type MovingParts = Pick<PuttSketch, 'line' | 'aim'>;
+
+const drawStartLine = ({ line, aim }: MovingParts): string => {
   'worklet';
   return pathThrough([...line.slice(0, 2), ...aim]);
 };
 
-const drawLine = ({ line }: PuttSketch): string => {
+const drawLine = ({ line }: MovingParts): string => {
   'worklet';
   return pathThrough(line);
 };
 
-const drawMarks = ({ marks: [x1 = 0, y1 = 0, x2 = 0, y2 = 0] }: PuttSketch): string => {
-  'worklet';
-  return `M${x1 - 6} ${y1}h12M${x2 - 6} ${y2}h12`;
-};
-
-const drawCup = ({ cup: [x = 0, y = 0, radius = 0] }: PuttSketch): string => {
-  'worklet';
-  return discPath(x, y, radius);
-};
-
-const drawAim = ({ aim: [x = 0, y = 0] }: PuttSketch): string => {
+const drawAim = ({ aim: [x = 0, y = 0] }: MovingParts): string => {
   'worklet';
   return discPath(x, y, 5) + discPath(x, y, 1);
 };
 
 interface PuttPictureProps extends Size {
   sketch: PuttSketch;
+  /** The segment to pick out from the others. */
+  marked?: number;
   description: string;
 }
 
-/** The putt from overhead: ball, start line, path, segment marks, cup and aim spot. */
-export function PuttPicture({
-  sketch,
-  description,
-  width,
-  height,
-}: PuttPictureProps): ReactElement {
-  const glide = useGlide(sketch);
-  const [ballX = 0, ballY = 0] = sketch.line;
-  const contours = CONTOURS.map((y) => `M0 ${y * height}q${width / 2} -14 ${width} 4`).join('');
+/** The putt from overhead: each segment's fall, and the ball, start line, path, cup and aim spot. */
+export function PuttPicture(props: PuttPictureProps): ReactElement {
+  const { sketch, marked = -1, description, width, height } = props;
+  const { line, aim, cup, bands } = sketch;
+  const glide = useGlide(useMemo(() => ({ line, aim }), [line, aim]));
+
+  const band = bands[marked];
+  const mark = band && `M0 ${band.top}H${width}V${band.bottom}H0z`;
+  const edges = bands.slice(1).map(({ bottom }) => `M0 ${bottom}H${width}`);
+  const ground = [...edges, ...bands.map(({ arrows }) => arrows)].join('');
+  const hole = discPath(cup.x, cup.y, cup.radius);
+  const ball = discPath(line[0] ?? 0, line[1] ?? 0, BALL_RADIUS);
 
   return (
     <View accessible role="img" aria-label={description}>
       <Svg width={width} height={height}>
-        <Path d={contours} fill="none" stroke={colors.fringe} strokeOpacity={0.5} />
+        {mark && <Path testID="marked-segment" d={mark} fill={colors.card} fillOpacity={0.6} />}
+        <Path
+          testID="ground"
+          d={ground}
+          fill="none"
+          stroke={colors.pine}
+          strokeOpacity={0.3}
+          strokeWidth={1.5}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
         <GlidingPath
           glide={glide}
           draw={drawStartLine}
@@ -69,14 +74,7 @@ export function PuttPicture({
           stroke={colors.pine}
           strokeWidth={3}
         />
-        <GlidingPath glide={glide} draw={drawMarks} stroke={colors.pine} strokeWidth={2} />
-        <GlidingPath
-          glide={glide}
-          draw={drawCup}
-          fill={colors.text}
-          stroke={colors.card}
-          strokeWidth={1.5}
-        />
+        <Path d={hole} fill={colors.text} stroke={colors.card} strokeWidth={1.5} />
         <GlidingPath
           glide={glide}
           draw={drawAim}
@@ -84,7 +82,7 @@ export function PuttPicture({
           stroke={colors.pine}
           strokeWidth={2}
         />
-        <Path d={discPath(ballX, ballY, BALL_RADIUS)} fill={colors.card} stroke={colors.second} />
+        <Path d={ball} fill={colors.card} stroke={colors.second} />
       </Svg>
     </View>
   );

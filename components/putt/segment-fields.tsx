@@ -1,27 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/buttons/button';
 import { Segmented } from '@/components/ui/buttons/segmented';
 import { NumberStrip } from '@/components/ui/fields/number-strip';
-import { Stepper } from '@/components/ui/fields/stepper';
-import type { EntryMethod } from '@/components/ui/fields/use-number-field';
-import { Pair } from '@/components/ui/layout/pair';
-import { useViewport } from '@/components/ui/layout/use-viewport';
-import { colors, space } from '@/constants/theme';
+import { AppText } from '@/components/ui/text/app-text';
 import { useUnits } from '@/lib/data/profile';
-import { isValid, type Entry } from '@/lib/forms/entry';
-import {
-  editSegment,
-  rebalance,
-  removeSegment,
-  type PuttValues,
-  type SegmentValues,
-} from '@/lib/forms/putt-form';
+import { SLOPE_DIRECTIONS } from '@/lib/format/amounts';
+import { isValid } from '@/lib/forms/entry';
+import { addSegment, editSelected } from '@/lib/forms/putt-edits';
+import { PUTT_LABELS, type PuttValues, type SegmentValues } from '@/lib/forms/putt-form';
 import type { Change } from '@/lib/forms/tool-form';
 import { oppositeSide, SIDES } from '@/lib/golf/putt';
-import { RANGES } from '@/lib/golf/ranges';
-import { scaledBreakWords, segmentFieldName, slopeFeel } from '@/lib/words/putt-words';
+import { LIMITS, RANGES } from '@/lib/golf/ranges';
+import type { Units } from '@/lib/golf/units';
+import { scaledBreakWords } from '@/lib/words/putt-words';
+import { measuredWords, segmentFieldName, slopeFeel } from '@/lib/words/segment-words';
+
+import { ChoiceRow } from './choice-row';
 
 const AIM_CHOICES = SIDES.map((side) => ({
   value: side,
@@ -32,94 +27,72 @@ const AIM_CHOICES = SIDES.map((side) => ({
 interface SegmentFieldsProps {
   segment: SegmentValues;
   index: number;
-  isOnly: boolean;
-  breakEntry: PuttValues['breakEntry'];
-  stimp: Entry;
+  /** How many segments the putt has. */
+  count: number;
+  isBySlope: boolean;
+  stimp: number;
   change: Change<PuttValues>;
 }
 
+/** The selected segment's inputs, for the read in use. */
 export function SegmentFields(props: SegmentFieldsProps): ReactElement {
-  const { segment, index, isOnly, breakEntry, stimp, change } = props;
-  const { lengthPct, direction, breakIn, sideSlopePct } = segment;
+  const { segment, index, count, isBySlope, stimp, change } = props;
   const units = useUnits();
-  const { isShort } = useViewport();
-  const title = `Segment ${index + 1}`;
-  const named = (field: string): string => segmentFieldName(field, index, isOnly);
-
-  function edit(patch: Partial<SegmentValues>): void {
-    change(({ segments }) => ({ segments: editSegment(segments, index, patch) }));
-  }
-
-  // A thumb keeps the total at 100. Typing sets only this one, so that three can be typed in turn.
-  function editLength(length: Entry, method: EntryMethod): void {
-    if (method === 'typed' || !isValid(length)) return edit({ lengthPct: length });
-    change(({ segments }) => ({ segments: rebalance(segments, index, length) }));
-  }
+  const across = isBySlope ? 'sideSlopePct' : 'breakIn';
+  const named = (field: string): string => segmentFieldName(field, index, count === 1);
+  const edit = (patch: Partial<SegmentValues>): void => change((now) => editSelected(now, patch));
 
   return (
-    <View style={isOnly ? { marginTop: isShort ? space.sm : space.lg } : styles.oneOfSeveral}>
-      {!isOnly && (
-        <View style={styles.length}>
-          <Pair>
-            <Stepper
-              label={`${title} length`}
-              range={RANGES.lengthPct}
-              value={lengthPct}
-              onChange={editLength}
-            />
-            <View style={styles.remove}>
-              <Button
-                look="link"
-                icon="x"
-                label="Remove"
-                spokenLabel={`Remove ${title.toLowerCase()}`}
-                onPress={() =>
-                  change(({ segments }) => ({ segments: removeSegment(segments, index) }))
-                }
-              />
-            </View>
-          </Pair>
-        </View>
+    <>
+      {isBySlope && (
+        <NumberStrip
+          label={PUTT_LABELS.slopePct}
+          spokenLabel={named(PUTT_LABELS.slopePct)}
+          range={RANGES.slopePct}
+          directions={SLOPE_DIRECTIONS}
+          value={segment.slopePct}
+          onChange={(slopePct) => edit({ slopePct })}
+        />
       )}
-
-      <Segmented
-        label={named('Side to aim')}
-        choices={AIM_CHOICES}
-        value={direction}
-        onChange={(side) => edit({ direction: side })}
+      <ChoiceRow
+        action={
+          <Button
+            look="compact"
+            icon="plus"
+            label="Segment"
+            spokenLabel="Add segment"
+            disabled={count === LIMITS.segments}
+            onPress={() => change(addSegment)}
+          />
+        }
+      >
+        <Segmented
+          label={named('Side to aim')}
+          choices={AIM_CHOICES}
+          value={segment.direction}
+          onChange={(direction) => edit({ direction })}
+        />
+      </ChoiceRow>
+      <NumberStrip
+        key={across}
+        label={PUTT_LABELS[across]}
+        spokenLabel={named(PUTT_LABELS[across])}
+        range={RANGES[across]}
+        value={segment[across]}
+        onChange={(entry) => edit({ [across]: entry })}
       />
-
-      {breakEntry === 'length' ? (
-        <NumberStrip
-          key="length"
-          label="Break"
-          spokenLabel={named('Break')}
-          hint={isValid(breakIn) && isValid(stimp) ? scaledBreakWords(breakIn, stimp, units) : null}
-          range={RANGES.breakIn}
-          value={breakIn}
-          onChange={(entry) => edit({ breakIn: entry })}
-        />
-      ) : (
-        <NumberStrip
-          label="Side slope"
-          spokenLabel={named('Side slope')}
-          hint={isValid(sideSlopePct) ? slopeFeel(sideSlopePct) : null}
-          range={RANGES.sideSlopePct}
-          value={sideSlopePct}
-          onChange={(entry) => edit({ sideSlopePct: entry, overrideIn: null })}
-        />
-      )}
-    </View>
+      <AppText variant="fine" testID="segment-note">
+        {isBySlope ? slopeNote(segment) : breakNote(segment, stimp, units)}
+      </AppText>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  oneOfSeveral: {
-    marginTop: space.md,
-    paddingTop: 12,
-    borderTopWidth: 1,
-    borderColor: colors.hairline,
-  },
-  length: { marginBottom: space.sm },
-  remove: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
-});
+function slopeNote({ sideSlopePct, measured, felt }: SegmentValues): string | null {
+  if (measured) return measuredWords(measured, felt);
+  return isValid(sideSlopePct) ? slopeFeel(sideSlopePct) : null;
+}
+
+function breakNote({ breakIn }: SegmentValues, stimp: number, units: Units): string | null {
+  return isValid(breakIn) ? scaledBreakWords(breakIn, stimp, units) : null;
+}

@@ -15,20 +15,26 @@ export const tourPutt: Tour = async (golfer, look) => {
   await golfer.setStimp(12);
   await golfer.type({ Steps: '2.5.1' });
   await look('putt-bad-input');
-  await golfer.tap('Read by slope');
+  await golfer.choose('Read', 'By slope');
   await golfer.type({ Steps: 4, Slope: -1, 'Side slope': 2 });
   await look('putt-by-slope');
-  await golfer.tap('Read in inches');
+  await golfer.type({ Slope: -5, 'Side slope': 5 });
+  await look('putt-too-steep');
+  await golfer.type({ Steps: 13.5, Slope: -1.5, 'Side slope': 3 });
+  await look('putt-lag');
+
+  await golfer.type({ Slope: 0, 'Side slope': 2 });
   await golfer.tap('Add segment');
+  await golfer.type({ 'Segment 2 slope': 5 });
   await golfer.tap('Add segment');
-  await golfer.choose('Segment 2 side to aim', /^Aim left/);
-  await golfer.type({
-    Steps: 40,
-    'Segment 1 break': 40,
-    'Segment 2 break': 60,
-    'Segment 3 break': 45,
-  });
+  await golfer.choose('Segment 3 side to aim', /^Aim left/);
+  await golfer.type({ 'Segment 3 slope': -1, 'Segment 3 side slope': 3 });
   await look('putt-triple');
   await golfer.tap('Calculate');
   await look('putt-triple-read');
+  await golfer.tap('Adjust');
+  await golfer.choose('Read', 'By break');
+  await golfer.choose('Segment', /^Segment 1/);
+  await golfer.type({ 'Segment 1 break': 45 });
+  await look('putt-triple-by-break');
 };

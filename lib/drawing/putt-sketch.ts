@@ -1,123 +1,90 @@
-import { CUP_WIDTH_IN, signedBreak, type BreakSegment, type PuttRead } from '@/lib/golf/putt';
-import { LIMITS } from '@/lib/golf/ranges';
-import { clamp, sum } from '@/lib/golf/rounding';
+import { gradeOf } from '@/lib/golf/level';
+import { CUP_WIDTH_IN } from '@/lib/golf/putt';
+import { lineOf } from '@/lib/golf/putt-line';
+import { clamp } from '@/lib/golf/rounding';
+import { withSpans } from '@/lib/golf/segments';
+import { slopeOf, type Read } from '@/lib/golf/slope-read';
 
-import { evenSteps, type Size } from './geometry';
+import { fallArrow } from './fall-arrow';
+import type { Size } from './geometry';
 
-const LINE_STEPS = evenSteps(33);
 const CUP_RADIUS_IN = CUP_WIDTH_IN / 2;
-/** An aim this far outside the cup is drawn halfway to the edge of the picture. */
+/** A putt that swings this far outside the cup is drawn halfway to the edge of the picture. */
 const HALFWAY_IN = 9;
 const EDGE_MARGIN = 16;
-/** The share of the putt over which a double breaker leaves its start line. */
-const LEAD_IN = 0.25;
-/** How far a double breaker swings out, as a share of the break that cancels. */
-const WEAVE_SHARE = 0.45;
+const SMALLEST_CUP = 5;
+const ARROW = { spacing: 52, shortest: 9, perPercent: 3 };
 
-/** In pixels. Every field keeps its length from putt to putt, so that it can glide. */
-export type PuttSketch = {
-  /** The ball's path from ball to cup, as x, y, x, y… */
+/** In pixels. */
+export interface PuttSketch {
+  /** The ball's path from ball to cup, as x, y, x, y… Its length never changes, so it can glide. */
   line: number[];
-  /** Where one segment ends and the next begins. Unused marks hide under the cup. */
-  marks: number[];
-  /** x, y and radius. */
-  cup: number[];
+  /** When the ball passes each point of the line. */
+  seconds: number[];
   aim: number[];
-};
-
-export type DrawnPutt = Omit<PuttRead<BreakSegment>, 'strokeIn' | 'adjustedFt'> & { stimp: number };
-
-interface Stretch {
-  from: number;
-  to: number;
-  /** Signed inches. */
-  breakIn: number;
+  cup: { x: number; y: number; radius: number };
+  /** Each segment's strip of turf, and a path of arrows that point down its slope. */
+  bands: { top: number; bottom: number; arrows: string }[];
 }
 
 /**
- * An overhead putt, from the numbers in the read. Sideways distance is true to the cup as far as
- * its edge and squeezed beyond, so a lip-out aim and a five-foot swing are both legible.
+ * An overhead putt. One factor stretches it sideways, so the ball still leaves along its start
+ * line. That factor shrinks as the putt widens, so a lip-out aim and a ten-foot swing both fit.
  */
-export function sketchPutt(putt: DrawnPutt, { width, height }: Size): PuttSketch {
+export function sketchPutt(putt: Read, size: Size): PuttSketch {
+  const { width, height } = size;
+  const { aimIn, path } = lineOf(putt);
   const center = width / 2;
-  const cupRadius =
-    clamp(Math.min(width, height) / 12, 9, 15) * (0.8 + 1.2 / (2 + putt.measuredFt));
-  const [ballY, cupY] = [height - EDGE_MARGIN - 2, EDGE_MARGIN + cupRadius];
+  const fullCup = clamp(Math.min(width, height) / 12, 9, 15) * (0.8 + 1.2 / (2 + putt.measuredFt));
+
   const reach = Math.min(center - EDGE_MARGIN, height * 0.45);
-  const toPixels = (inches: number): number => {
-    if (inches <= CUP_RADIUS_IN) return (inches / CUP_RADIUS_IN) * cupRadius;
-    const outside = inches - CUP_RADIUS_IN;
-    return cupRadius + ((reach - cupRadius) * outside) / (outside + HALFWAY_IN);
-  };
+  const swingsIn = path.map(({ rightFt }) => Math.abs(12 * rightFt));
+  const widestIn = Math.max(CUP_RADIUS_IN, Math.abs(aimIn), ...swingsIn);
+  const outsideIn = widestIn - CUP_RADIUS_IN;
+  const perInch = (fullCup + ((reach - fullCup) * outsideIn) / (outsideIn + HALFWAY_IN)) / widestIn;
 
-  const stretches = stretchesOf(putt);
-  const aimSign = { left: -1, straight: 0, right: 1 }[putt.aimSide];
-  const aimX = aimSign * toPixels(putt.aimIn);
+  // Across a steep slope the ball can climb above the cup, and drop in from behind.
+  const farthestFt = Math.max(...path.map(({ forwardFt }) => forwardFt));
+  const ballY = height - EDGE_MARGIN;
+  const toY = (feet: number): number =>
+    ballY - ((ballY - EDGE_MARGIN - fullCup) * feet) / farthestFt;
+  const cupY = toY(putt.measuredFt);
 
-  const weave = weaveOf(stretches, toPixels(opposedInches(stretches)) * WEAVE_SHARE);
-  const withAim = stretches.filter(({ breakIn }) => breakIn * aimSign > 0);
-  const pointAt = (t: number): number[] => {
-    const offset = aimX * (t - fallen(withAim, t)) + weave(t);
-    return [center + clamp(offset, -reach, reach), ballY + (cupY - ballY) * t];
-  };
-
+  // An aim outside the cup is drawn outside it, however far the putt swings on its way.
+  const clearOfAim = putt.aimIn > CUP_RADIUS_IN ? 0.9 * putt.aimIn * perInch : fullCup;
   return {
-    line: LINE_STEPS.flatMap(pointAt),
-    marks: Array.from({ length: LIMITS.segments - 1 }, (_, i) => stretches[i]?.to ?? 1).flatMap(
-      pointAt,
-    ),
-    cup: [center, cupY, cupRadius],
-    aim: [center + aimX, cupY],
+    line: path.flatMap(({ rightFt, forwardFt }) => [
+      center + 12 * rightFt * perInch,
+      toY(forwardFt),
+    ]),
+    seconds: path.map(({ seconds }) => seconds),
+    aim: [center + aimIn * perInch, cupY],
+    cup: { x: center, y: cupY, radius: clamp(clearOfAim, SMALLEST_CUP, fullCup) },
+    bands: bandsOf(putt, size, toY),
   };
 }
 
-function stretchesOf({ segments, stimp }: DrawnPutt): Stretch[] {
-  let to = 0;
-  return segments.map((segment) => {
-    const from = to;
-    to += segment.lengthPct / 100;
-    return { from, to, breakIn: signedBreak(segment, stimp) };
+function bandsOf(
+  putt: Read,
+  { width, height }: Size,
+  toY: (feet: number) => number,
+): PuttSketch['bands'] {
+  return withSpans(putt.segments).map((segment, index, all) => {
+    const top = index === all.length - 1 ? 0 : toY(segment.to * putt.measuredFt);
+    const bottom = index === 0 ? height : toY(segment.from * putt.measuredFt);
+    const slope = slopeOf(segment, putt.slopePct);
+    if (putt.paceFt === null) return { top, bottom, arrows: '' };
+
+    const length = ARROW.shortest + ARROW.perPercent * gradeOf(slope);
+    const arrows = spread(top, bottom).flatMap((y) =>
+      spread(0, width).map((x) => fallArrow(slope, x, y, length)),
+    );
+    return { top, bottom, arrows: arrows.join('') };
   });
 }
 
-/** The share of the net break taken by `t`, where each stretch bends the ball steadily. */
-function fallen(stretches: readonly Stretch[], t: number): number {
-  let [taken, whole] = [0, 0];
-  for (const stretch of stretches) {
-    taken += (stretch.breakIn * bend(stretch, t)) / bend(stretch, 1);
-    whole += stretch.breakIn;
-  }
-  return whole === 0 ? 0 : taken / whole;
-}
-
-/** The break that one side takes back from the other. */
-function opposedInches(stretches: readonly Stretch[]): number {
-  const toward = (sign: number): number =>
-    sum(stretches.map(({ breakIn }) => Math.max(0, sign * breakIn)));
-  return Math.min(toward(-1), toward(1));
-}
-
-/**
- * The S that opposed breaks add, in pixels by `t`: out to each one's high side, `widest` at most,
- * and back to the line at the cup.
- */
-function weaveOf(stretches: readonly Stretch[], widest: number): (t: number) => number {
-  if (widest === 0) return () => 0;
-
-  const netIn = sum(stretches.map(({ breakIn }) => breakIn));
-  const shape = (t: number): number => {
-    const lead = Math.sin((Math.min(1, t / LEAD_IN) * Math.PI) / 2);
-    return stretches.reduce((total, stretch) => {
-      const curve = stretch.breakIn / (stretch.to - stretch.from) - netIn;
-      return total + lead * curve * (t * bend(stretch, 1) - bend(stretch, t));
-    }, 0);
-  };
-  const scale = widest / Math.max(...LINE_STEPS.map((t) => Math.abs(shape(t))));
-  return (t) => scale * shape(t);
-}
-
-/** How far a unit of curve over one stretch has moved the ball by `t`. */
-function bend({ from, to }: Stretch, t: number): number {
-  const within = clamp(t, from, to) - from;
-  return within * (within / 2 + Math.max(0, t - to));
+/** Places for arrows, evenly between two edges. */
+function spread(from: number, to: number): number[] {
+  const count = Math.max(1, Math.round((to - from) / ARROW.spacing));
+  return Array.from({ length: count }, (_, i) => from + ((i + 0.5) * (to - from)) / count);
 }

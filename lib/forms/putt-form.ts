@@ -1,143 +1,77 @@
 import type { PuttReading, Unsaved } from '@/lib/data/records';
 import type { Preferences } from '@/lib/data/schemas/settings';
-import { amount } from '@/lib/format/amounts';
-import { aimFromSlope, segmentBreak } from '@/lib/golf/green-roll';
-import {
-  pacedFeet,
-  readPutt,
-  strokeLength,
-  type PutterReference,
-  type Side,
-} from '@/lib/golf/putt';
-import { RANGES } from '@/lib/golf/ranges';
-import { sum } from '@/lib/golf/rounding';
-import { evenShare, resplit, WHOLE_PUTT_PCT } from '@/lib/golf/segments';
+import type { Slope } from '@/lib/golf/plane-roll';
+import { readPutt, strokeLength, type Side } from '@/lib/golf/putt';
+import { roundTo, sum } from '@/lib/golf/rounding';
+import { meanByLength, WHOLE_PUTT_PCT } from '@/lib/golf/segments';
+import { readBySlope, slopeOf } from '@/lib/golf/slope-read';
+import { segmentFieldName } from '@/lib/words/segment-words';
 
 import { isValid, resolveEntries, type Entry, type Outcome } from './entry';
-import type { ToolForm } from './tool-form';
+import type { FormContext, ToolForm } from './tool-form';
 
-export const PUTT_LABELS = { steps: 'Steps', slopePct: 'Slope', stimp: 'Stimp' };
+export const PUTT_LABELS = {
+  steps: 'Steps',
+  slopePct: 'Slope',
+  lengthPct: 'Length',
+  breakIn: 'Break',
+  sideSlopePct: 'Side slope',
+};
 
-const CANNOT_STOP = 'Too steep for this green speed: the ball will not stop by the hole.';
+const CANNOT_STOP =
+  'Too steep for this green speed: the ball will not stop by the hole. Just get it started.';
 
 export interface SegmentValues {
   lengthPct: Entry;
   direction: Side;
+  /** For the read by break. */
   breakIn: Entry;
+  /** For the read by slope, as are the rest. */
+  slopePct: Entry;
   sideSlopePct: Entry;
-  /** Takes the place of the break found from the slope. */
-  overrideIn: Entry | null;
+  measured?: Slope;
+  /** What the golfer had set before measuring. A zero is a slope that they had not set. */
+  felt?: Slope;
 }
 
 export interface PuttValues {
   steps: Entry;
+  /** The whole putt's, for the read by break. */
   slopePct: Entry;
   /** Null follows today's stimp. */
   stimp: number | null;
   breakEntry: Preferences['breakEntry'];
   segments: SegmentValues[];
-}
-
-export interface PuttEvaluation {
-  reading: Outcome<Unsaved<PuttReading>>;
-  /** For each segment, the break that its side slope gives, where there is one. */
-  foundBreaks: (number | null)[];
+  /** The index of the segment whose inputs show. */
+  selected: number;
 }
 
 type Segment = Omit<PuttReading['segments'][number], 'fingers'>;
 
-const FLAT_SEGMENT: SegmentValues = {
+export const FLAT_SEGMENT: SegmentValues = {
   lengthPct: WHOLE_PUTT_PCT,
   direction: 'right',
   breakIn: 0,
+  slopePct: 0,
   sideSlopePct: 0,
-  overrideIn: null,
 };
 
 export const PUTT_FORM: ToolForm<'putt', PuttValues> = {
   tool: 'putt',
-  blank: ({ settings }) => newPuttValues(settings.breakEntry),
-  valuesOf: puttValuesOf,
-  evaluate: (values, { settings, putter, todayStimp }) =>
-    evaluatePutt({ ...values, stimp: values.stimp ?? todayStimp }, settings, putter).reading,
-  fillGaps: ({ strokeIn, adjustedFt }, { putter }) => ({
-    strokeIn: strokeIn ?? (putter && strokeLength(adjustedFt, putter)),
+  blank: ({ settings: { breakEntry } }) => ({
+    steps: 5,
+    slopePct: 0,
+    stimp: null,
+    breakEntry,
+    segments: [FLAT_SEGMENT],
+    selected: 0,
+  }),
+  valuesOf,
+  evaluate,
+  fillGaps: ({ strokeIn, paceFt, adjustedFt }, { putter }) => ({
+    strokeIn: strokeIn ?? (putter && strokeLength(paceFt ?? adjustedFt, putter)),
   }),
 };
-
-export function newPuttValues(breakEntry: PuttValues['breakEntry']): PuttValues {
-  return { steps: 5, slopePct: 0, stimp: null, breakEntry, segments: [FLAT_SEGMENT] };
-}
-
-export function puttValuesOf({
-  steps,
-  slopePct,
-  stimp,
-  segments,
-}: Unsaved<PuttReading>): PuttValues {
-  return {
-    steps,
-    slopePct,
-    stimp,
-    breakEntry: segments.some(({ bySlope }) => bySlope) ? 'slope' : 'length',
-    segments: segments.map(({ lengthPct, direction, breakIn, bySlope }) => ({
-      lengthPct,
-      direction,
-      breakIn,
-      sideSlopePct: bySlope?.sideSlopePct ?? 0,
-      overrideIn: bySlope?.isOverridden ? breakIn : null,
-    })),
-  };
-}
-
-/** A reopened putt, with nothing worked out again. */
-export function savedPutt(reading: PuttReading): PuttEvaluation {
-  return {
-    reading: { value: reading },
-    foundBreaks: reading.segments.map(({ breakIn, bySlope }) =>
-      bySlope?.isOverridden === false ? breakIn : null,
-    ),
-  };
-}
-
-export function evaluatePutt(
-  values: PuttValues & { stimp: Entry },
-  { stepLengthFt, handedness, units }: Preferences,
-  calibration: PutterReference | null,
-): PuttEvaluation {
-  const { value: putt, problem } = resolveEntries(PUTT_LABELS, values);
-  if (!putt) return { reading: { problem }, foundBreaks: [] };
-
-  const distanceFt = pacedFeet(putt.steps, stepLengthFt);
-  const foundBreaks = values.segments.map(({ lengthPct, sideSlopePct }) => {
-    if (values.breakEntry !== 'slope' || !isValid(lengthPct) || !isValid(sideSlopePct)) return null;
-    const aimIn = aimFromSlope({ ...putt, distanceFt, sideSlopePct });
-    return aimIn === null ? null : segmentBreak(aimIn, putt.stimp, lengthPct);
-  });
-  const refuse = (reason: string): PuttEvaluation => ({
-    reading: { problem: reason },
-    foundBreaks,
-  });
-
-  const segments: Segment[] = [];
-  for (const [index, entered] of values.segments.entries()) {
-    const segment = resolveSegment(entered, values.breakEntry, foundBreaks[index] ?? null);
-    if (!segment.value) return refuse(segment.problem);
-    if (segment.value.breakIn > RANGES.breakIn.max) {
-      const most = amount(RANGES.breakIn.max, 'inches', units);
-      return refuse(`This breaks more than ${most}, too much for one aim point. Lag it by eye.`);
-    }
-    segments.push(segment.value);
-  }
-  const unbalanced = totalProblem(values.segments);
-  if (unbalanced) return refuse(unbalanced);
-
-  const read = readPutt({ ...putt, stepLengthFt, segments, calibration });
-  return {
-    reading: { value: { kind: 'putt', ...putt, stepLengthFt, handedness, ...read } },
-    foundBreaks,
-  };
-}
 
 export function totalProblem(segments: readonly SegmentValues[]): string | undefined {
   const lengths = segments.map(({ lengthPct }) => lengthPct);
@@ -145,58 +79,73 @@ export function totalProblem(segments: readonly SegmentValues[]): string | undef
   return `Segments total ${sum(lengths)}%. They must total ${WHOLE_PUTT_PCT}%.`;
 }
 
-export function splitEvenly(segments: readonly SegmentValues[]): SegmentValues[] {
-  return segments.map((segment, index) => ({
-    ...segment,
-    lengthPct: evenShare(index, segments.length),
-  }));
+function valuesOf({ steps, slopePct, stimp, segments }: Unsaved<PuttReading>): PuttValues {
+  const isBySlope = segments.every(({ bySlope }) => bySlope && !bySlope.isOverridden);
+  return {
+    steps,
+    slopePct,
+    stimp,
+    breakEntry: isBySlope ? 'slope' : 'length',
+    segments: segments.map(({ lengthPct, direction, breakIn, bySlope }) => {
+      const segment = { ...FLAT_SEGMENT, lengthPct, direction };
+      if (!isBySlope || !bySlope) return { ...segment, breakIn };
+      const { sideSlopePct, measured, felt } = bySlope;
+      return { ...segment, slopePct: bySlope.slopePct ?? slopePct, sideSlopePct, measured, felt };
+    }),
+    selected: 0,
+  };
 }
 
-export function addSegment(segments: readonly SegmentValues[]): SegmentValues[] {
-  return splitEvenly([...segments, FLAT_SEGMENT]);
-}
-
-export function removeSegment(segments: readonly SegmentValues[], index: number): SegmentValues[] {
-  return splitEvenly(segments.filter((_, each) => each !== index));
-}
-
-export function editSegment(
-  segments: readonly SegmentValues[],
-  index: number,
-  patch: Partial<SegmentValues>,
-): SegmentValues[] {
-  return segments.map((segment, each) => (each === index ? { ...segment, ...patch } : segment));
-}
-
-/** Sets one length, and lets the other segments make up the difference. */
-export function rebalance(
-  segments: readonly SegmentValues[],
-  index: number,
-  lengthPct: number,
-): SegmentValues[] {
-  const current = segments.map((each) => (isValid(each.lengthPct) ? each.lengthPct : 1));
-  const lengths = resplit(current, index, lengthPct);
-  return segments.map((segment, each) =>
-    segment.lengthPct === lengths[each] ? segment : { ...segment, lengthPct: lengths[each] ?? 1 },
+function evaluate(values: PuttValues, context: FormContext): Outcome<Unsaved<PuttReading>> {
+  const { stepLengthFt, handedness } = context.settings;
+  const isBySlope = values.breakEntry === 'slope';
+  const whole = resolveEntries(
+    { steps: PUTT_LABELS.steps, slopePct: PUTT_LABELS.slopePct },
+    isBySlope ? { ...values, slopePct: 0 } : values,
   );
+  if (!whole.value) return whole;
+
+  const segments: Segment[] = [];
+  for (const [index, entered] of values.segments.entries()) {
+    const named = (label: string): string =>
+      segmentFieldName(label, index, values.segments.length === 1);
+    const segment = resolveSegment(entered, isBySlope, named);
+    if (!segment.value) return segment;
+    segments.push(segment.value);
+  }
+  const unbalanced = totalProblem(values.segments);
+  if (unbalanced) return { problem: unbalanced };
+
+  const { steps, slopePct } = whole.value;
+  const meanSlopePct = meanByLength(segments, (each) => slopeOf(each, slopePct).slopePct);
+  const stimp = values.stimp ?? context.todayStimp;
+  const putt = { steps, stepLengthFt, stimp, slopePct: roundTo(meanSlopePct, 1e-6) };
+  const input = { ...putt, segments, calibration: context.putter };
+  const read = isBySlope ? readBySlope(input) : { ...readPutt(input), paceFt: null };
+  return read
+    ? { value: { kind: 'putt', ...putt, handedness, ...read } }
+    : { problem: CANNOT_STOP };
 }
 
+/** Takes the inputs of the read in use, and leaves out the other's. */
 function resolveSegment(
-  { lengthPct, direction, breakIn, sideSlopePct, overrideIn }: SegmentValues,
-  breakEntry: PuttValues['breakEntry'],
-  foundIn: number | null,
+  segment: SegmentValues,
+  isBySlope: boolean,
+  named: (label: string) => string,
 ): Outcome<Segment> {
-  if (!isValid(lengthPct)) return { problem: 'Check the segment lengths' };
-  if (breakEntry === 'length') {
-    return isValid(breakIn)
-      ? { value: { lengthPct, direction, breakIn } }
-      : { problem: 'Check the break' };
-  }
+  const { direction, measured, felt } = segment;
+  const { value, problem } = resolveEntries(
+    {
+      lengthPct: named(PUTT_LABELS.lengthPct),
+      breakIn: named(PUTT_LABELS.breakIn),
+      slopePct: named(PUTT_LABELS.slopePct),
+      sideSlopePct: named(PUTT_LABELS.sideSlopePct),
+    },
+    { ...segment, ...(isBySlope ? { breakIn: 0 } : { slopePct: 0, sideSlopePct: 0 }) },
+  );
+  if (!value) return { problem };
 
-  if (!isValid(sideSlopePct)) return { problem: 'Check the side slope' };
-  const chosenIn = overrideIn ?? foundIn;
-  if (chosenIn === null) return { problem: CANNOT_STOP };
-  if (!isValid(chosenIn)) return { problem: 'Check the break' };
-  const bySlope = { sideSlopePct, isOverridden: overrideIn !== null };
-  return { value: { lengthPct, direction, breakIn: chosenIn, bySlope } };
+  const { lengthPct, breakIn, ...slope } = value;
+  const bySlope = { ...slope, ...(measured && { measured }), ...(felt && { felt }) };
+  return { value: { lengthPct, direction, breakIn, ...(isBySlope && { bySlope }) } };
 }

@@ -1,109 +1,133 @@
 import * as fc from 'fast-check';
 
 import { within } from '@/test-support/arbitraries';
+import { seeded } from '@/test-support/seeded';
+import { hitPutt } from '@/test-support/stepped-green';
 
-import { aimFromSlope } from './green-roll';
+import { solvePutt } from './green-roll';
 import { RANGES } from './ranges';
 
-const anySloped = fc.record({
-  distanceFt: within({ ...RANGES.rollFt, min: 1, max: 160 }),
-  stimp: within(RANGES.stimp),
-  slopePct: within(RANGES.slopePct),
-  sideSlopePct: within({ ...RANGES.sideSlopePct, min: 0.5 }),
+const puttOf = (distanceFt, stimp, text) => ({
+  distanceFt,
+  stimp,
+  segments: text.split('; ').map((row) => {
+    const [lengthPct, slopePct, sideSlopePct] = row.split(' ').map(Number);
+    return { lengthPct, slopePct, sideSlopePct };
+  }),
 });
 
-/** The grade as a share of the steepest on which the ball can stop. */
-const steepness = (putt) => (Math.hypot(putt.slopePct, putt.sideSlopePct) * putt.stimp) / 78.32;
+// Whole percentages put the fall exactly along or across the line, where the formulas are at their edges.
+const anyGrade = fc.oneof(within(RANGES.slopePct), fc.integer({ min: -2, max: 2 }));
+const anySloped = fc.record({
+  distanceFt: within({ ...RANGES.rollFt, max: 160 }),
+  stimp: within(RANGES.stimp),
+  segments: fc
+    .array(fc.record({ slopePct: anyGrade, sideSlopePct: anyGrade }), {
+      minLength: 1,
+      maxLength: 3,
+    })
+    .map((all) => all.map((each) => ({ ...each, lengthPct: 100 / all.length }))),
+});
 
-function expectMoreBreak(before, after) {
-  expect(aimFromSlope(after) ?? Infinity).toBeGreaterThan(aimFromSlope(before) ?? -1);
-}
+/** Each segment's grade, as a share of the steepest on which a ball can stop. */
+const steepness = ({ segments, stimp }) =>
+  segments.map((each) => (Math.hypot(each.slopePct, each.sideSlopePct) * stimp) / 78.32);
 
 test.each([
-  [5, 10, 0, 3, 7.0],
-  [10, 10, 0, 1, 5.4],
-  [10, 10, 0, 2, 11.1],
-  [15, 10, 0, 2, 18.2],
-  [20, 10, 0, 2, 25.5],
-  [10, 10, 2, 2, 8.7],
-  [10, 10, -2, 2, 15.4],
-  [10, 8, 0, 2, 8.8],
-  [10, 12, 0, 2, 13.5],
+  [15, 10, '100 0 0', 0, 16.4],
+  [30, 12, '100 -3 0', 0, 14.1],
+  [30, 12, '100 3 0', 0, 38.2],
+  [10, 10, '100 2 2', 8.7, 14.2],
+  [10, 10, '100 -2 -2', -15.4, 8.4],
+  [20, 10, '50 0 2; 50 0 0', 14.0, 21.5],
+  [20, 10, '50 0 0; 50 0 2', 11.2, 21.2],
+  [20, 10, '50 0 2; 50 0 -2', 3.0, 21.2],
+  [40, 10, '40 0 1; 20 6 0; 40 0 -2', -8.5, 47.2],
+  [40, 11, '100 -1 3', 115.3, 32.8],
 ])(
-  '%d ft at stimp %d, %d up and %d across, aims %d in',
-  (distanceFt, stimp, slopePct, sideSlopePct, inches) => {
-    const aimIn = aimFromSlope({ distanceFt, stimp, slopePct, sideSlopePct });
-    expect(Math.abs(aimIn - inches)).toBeLessThan(0.1);
+  '%d ft at stimp %d over %s aims %d in, at a pace of %d ft',
+  (feet, stimp, rows, aimIn, paceFt) => {
+    const solved = solvePutt(puttOf(feet, stimp, rows));
+    expect(Math.abs(solved.aimIn - aimIn)).toBeLessThan(0.1);
+    expect(Math.abs(solved.paceFt / paceFt - 1)).toBeLessThan(0.01);
   },
 );
 
-test('a ball rolled step by step along the aim passes over the cup with 17 in to run', () => {
-  const roll = ({ distanceFt, stimp, slopePct, sideSlopePct }, aimIn, speed) => {
-    const [dt, g, friction] = [0.0005, (5 / 7) * 0.32174, 18 / stimp];
-    const angle = Math.atan(aimIn / 12 / distanceFt);
-    let [x, y, vx, vy] = [0, 0, speed * Math.sin(angle), speed * Math.cos(angle)];
-    let [missFt, pastFt] = [Infinity, 0];
-    for (let v = speed; v > 0.005; v = Math.hypot(vx, vy)) {
-      vx -= ((friction * vx) / v + g * sideSlopePct) * dt;
-      vy -= ((friction * vy) / v + g * slopePct) * dt;
-      [x, y] = [x + vx * dt, y + vy * dt];
-      if (y < distanceFt && pastFt === 0) missFt = x;
-      else pastFt += v * dt;
-    }
-    return { missFt, pastFt };
-  };
+test.each([
+  [5, 10, 3, 7.0],
+  [10, 10, 1, 5.4],
+  [10, 10, 2, 11.1],
+  [15, 10, 2, 18.2],
+  [20, 10, 2, 25.5],
+  [10, 8, 2, 8.8],
+  [10, 12, 2, 13.5],
+])('%d ft at stimp %d, %d percent across, aims %d in', (feet, stimp, side, inches) => {
+  const { aimIn } = solvePutt(puttOf(feet, stimp, `100 0 ${side}`));
+  expect(Math.abs(aimIn - inches)).toBeLessThan(0.1);
+});
 
-  const gentle = anySloped.filter((putt) => steepness(putt) < 0.6 && putt.distanceFt < 60);
+test('of 1,000 reads hit as told on a step-by-step green, at least 995 are holed at the right pace', () => {
+  const { between } = seeded(1744);
+  const putts = Array.from({ length: 1000 }, (_, n) => {
+    const lengths = Array.from({ length: 1 + (n % 3) }, () => between(1, 4));
+    const total = lengths.reduce((a, b) => a + b);
+    const segments = lengths.map((length) => ({
+      lengthPct: (100 * length) / total,
+      slopePct: between(-3, 3),
+      sideSlopePct: between(-3, 3),
+    }));
+    if (segments.length > 1 && n % 5 < 2) segments.at(-2).slopePct = n % 5 ? 6 : -6;
+    return { distanceFt: between(3, 50), stimp: between(8, 12), segments };
+  });
+
+  const holed = putts.filter((putt) => {
+    const solved = solvePutt(putt);
+    if (!solved) return false;
+    const { missIn, pastIn } = hitPutt(putt, solved);
+    return missIn <= 0.75 && pastIn >= 12 && pastIn <= 22;
+  });
+  expect(holed.length).toBeGreaterThanOrEqual(995);
+});
+
+test('the path takes as long as the ball does', () => {
+  const putt = puttOf(40, 10, '40 0 1; 20 6 0; 40 0 -2');
+  const solved = solvePutt(putt);
+  expect(solved.path.at(-1).seconds).toBeCloseTo(hitPutt(putt, solved).seconds, 1);
+});
+
+test('a band before the cup may be too steep to stop on, unless no ball comes off it slowly enough', () => {
+  const tier = puttOf(30, 14, '40 0 0; 10 -6 1; 50 0 1');
+  expect(hitPutt(tier, solvePutt(tier)).missIn).toBeLessThan(0.25);
+  expect(solvePutt(puttOf(60, 15, '95 -6 0; 5 -4 0'))).toBeNull();
+});
+
+test('there is an answer wherever the ball stops well, and none where it cannot', () => {
   fc.assert(
-    fc.property(gentle, (putt) => {
-      const aimIn = aimFromSlope(putt);
-      let [slow, fast] = [0, 40];
-      for (let i = 0; i < 20; i++) {
-        const speed = (slow + fast) / 2;
-        if (roll(putt, aimIn, speed).pastFt < 17 / 12) slow = speed;
-        else fast = speed;
-      }
-      expect(Math.abs(roll(putt, aimIn, fast).missFt * 12)).toBeLessThan(0.25);
+    fc.property(anySloped, (putt) => {
+      const solved = solvePutt(putt);
+      if (steepness(putt).at(-1) > 1) expect(solved).toBeNull();
+      if (Math.max(...steepness(putt)) < 0.95) expect(solved).not.toBeNull();
+      if (solved) expect(Number.isFinite(solved.aimIn) && solved.paceFt > 0).toBe(true);
     }),
-    { numRuns: 15 },
+    { numRuns: 2000 },
   );
 });
 
-test('no side slope, no break', () => {
+test('mirroring the green mirrors the aim and keeps the pace', () => {
   fc.assert(
     fc.property(anySloped, (putt) => {
-      const straight = { ...putt, sideSlopePct: 0 };
-      expect(aimFromSlope(straight)).toBe(steepness(straight) < 1 ? 0 : null);
+      fc.pre(Math.max(...steepness(putt)) < 0.9);
+      const segments = putt.segments.map((each) => ({ ...each, sideSlopePct: -each.sideSlopePct }));
+      const { aimIn, paceFt } = solvePutt(putt);
+      expect(solvePutt({ ...putt, segments })).toMatchObject({
+        aimIn: expect.closeTo(-aimIn, 1),
+        paceFt: expect.closeTo(paceFt, 1),
+      });
     }),
   );
 });
 
-test('more side slope, or a faster green, breaks more', () => {
-  fc.assert(
-    fc.property(anySloped, (putt) => {
-      expectMoreBreak(putt, { ...putt, sideSlopePct: putt.sideSlopePct + 0.5 });
-      expectMoreBreak(putt, { ...putt, stimp: putt.stimp + 0.5 });
-    }),
-  );
-});
-
-// Up a slope that barely holds a ball, it must arrive dying, and there it curls more.
-test('more downhill breaks more, except up a slope that barely holds the ball', () => {
-  fc.assert(
-    fc.property(anySloped, (putt) => {
-      fc.pre(putt.slopePct <= 0 || steepness(putt) < 0.85);
-      expectMoreBreak(putt, { ...putt, slopePct: putt.slopePct - 0.5 });
-    }),
-  );
-});
-
-test('there is a finite aim wherever the ball stops well, and none where it cannot', () => {
-  fc.assert(
-    fc.property(anySloped, (putt) => {
-      const aimIn = aimFromSlope(putt);
-      if (steepness(putt) > 1.001) expect(aimIn).toBeNull();
-      if (steepness(putt) < 0.94) expect(Number.isFinite(aimIn) && aimIn > 0).toBe(true);
-    }),
-    { numRuns: 3000 },
-  );
+test('cutting one slope into segments changes nothing', () => {
+  const { aimIn, paceFt } = solvePutt(puttOf(45, 12, '100 -4 2'));
+  expect(solvePutt(puttOf(45, 12, '10 -4 2; 89 -4 2; 1 -4 2'))).toMatchObject({ aimIn, paceFt });
 });

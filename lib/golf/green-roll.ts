@@ -1,88 +1,150 @@
+import {
+  frictionAt,
+  isUphill,
+  planeOf,
+  rewind,
+  speedToRoll,
+  tauToCross,
+  type Motion,
+  type Plane,
+  type Slope,
+} from './plane-roll';
 import { REFERENCE_STIMP } from './putt';
-import { settle } from './rounding';
+import { roundTo } from './rounding';
 
-/** A Stimpmeter releases the ball at 6 ft/s, so friction slows it by 6² / (2 × stimp) ft/s². */
-const STIMP_FRICTION = 18;
-/** A rolling sphere feels five sevenths of gravity, in ft/s². */
-const ROLLING_GRAVITY = (5 / 7) * 32.174;
-const RUN_PAST_FT = 17 / 12;
+export const RUN_PAST_FT = 17 / 12;
+/** Every path has this many steps, which one, two or three segments share evenly. */
+export const PATH_STEPS = 36;
 
-// Fixed counts, so a solve always ends and always costs the same.
-const BISECTIONS = 48;
-const NEWTON_STEPS = 6;
-/** How far below the cup's own bearing the search for the arrival heading reaches, in ln u. */
-const HEADING_SEARCH_SPAN = 40;
+/** Where gravity is more than this share of friction, a ball creeps on for minutes. */
+const HOLDING_SHARE = 0.98;
+/** Every loop is counted, so a solve always ends. */
+const MAX_BISECTIONS = 40;
+const TOLERANCE_FT = 2e-4;
 
 export interface SlopedPutt {
   distanceFt: number;
   stimp: number;
-  /** Uphill is positive. */
-  slopePct: number;
-  sideSlopePct: number;
+  /** Bands across the line, from ball to cup. The last runs on past the cup. */
+  segments: readonly (Slope & { lengthPct: number })[];
+}
+
+/** A place on the way, measured from the ball, and when the ball passes it. */
+export interface PathPoint {
+  forwardFt: number;
+  rightFt: number;
+  seconds: number;
+}
+
+export interface PuttLine {
+  /** The start line's offset at the cup's distance. Right is positive. */
+  aimIn: number;
+  path: PathPoint[];
+}
+
+export interface SolvedPutt extends PuttLine {
+  /** How far the same hit rolls on a flat green at stimp 10. */
+  paceFt: number;
+}
+
+type Band = Plane & { depthFt: number };
+
+/** The ball's way over one band. Its place and time at the end are counted from the cup. */
+interface Crossing {
+  band: Band;
+  end: Motion;
+  endsAt: PathPoint;
+  tau: number;
 }
 
 /**
- * How far from the cup's center to aim, in inches, for a ball that passes over the center at the
- * pace that stops it 17 in beyond. Null where the ball cannot stop by the hole.
+ * The start line and pace of the ball that passes over the cup's center with 17 in left to roll.
+ * Null where no ball can stop by the cup.
  *
- * Headings are measured from straight downhill and carried as u = tan(heading / 2), in which the
- * path has a closed form. docs/calculations.md derives it.
+ * The 17 in fixes the speed at the cup, which leaves one unknown: the heading there.
  */
-export function aimFromSlope(putt: SlopedPutt): number | null {
-  const { distanceFt, stimp, slopePct, sideSlopePct } = putt;
-  const pull = (ROLLING_GRAVITY * Math.hypot(slopePct, sideSlopePct)) / 100;
-  const grip = STIMP_FRICTION / stimp / pull;
-  if (grip <= 1) return null;
-  if (settle(sideSlopePct) === 0) return 0;
+export function solvePutt({ distanceFt, stimp, segments }: SlopedPutt): SolvedPutt | null {
+  const bands = segments
+    .map((each) => ({ ...planeOf(each, stimp), depthFt: (distanceFt * each.lengthPct) / 100 }))
+    .reverse();
+  const [atCup] = bands;
+  if (!atCup || atCup.pull > HOLDING_SHARE * atCup.friction) return null;
 
-  const bearing = Math.atan2(Math.abs(sideSlopePct), -slopePct);
-  const acrossFt = distanceFt * Math.sin(bearing);
-  const downFt = distanceFt * Math.cos(bearing);
-
-  // The ball only ever turns downhill, so it arrives on a heading between zero and the bearing.
-  let high = Math.log(Math.tan(bearing / 2));
-  let low = high - HEADING_SEARCH_SPAN;
-  let startHeading = bearing;
-  for (let i = 0; i < BISECTIONS; i++) {
+  let [low, high] = [-1, 1];
+  for (let i = 0; i < MAX_BISECTIONS; i++) {
     const middle = (low + high) / 2;
-    const start = traceBack(Math.exp(middle), grip, acrossFt);
-    startHeading = start.heading;
-    if (start.downFt > downFt) low = middle;
-    else high = middle;
+    const { crossings, driftFt } = traceBack(bands, atCup, headingAt(atCup, middle));
+    if (Math.abs(driftFt) < TOLERANCE_FT) return puttAlong(crossings.reverse(), distanceFt);
+    if (driftFt > 0) high = middle;
+    else low = middle;
   }
-
-  // On the very edge of stopping, the only line left starts away from the hole.
-  const offLine = startHeading - bearing;
-  return offLine < Math.PI / 2 ? settle(12 * distanceFt * Math.tan(offLine)) : null;
-}
-
-/** The break to enter for a segment, at stimp 10, when the whole putt on its slope needs `aimIn`. */
-export function segmentBreak(aimIn: number, stimp: number, lengthPct: number): number {
-  return settle(aimIn * (REFERENCE_STIMP / stimp) * (lengthPct / 100));
+  return null;
 }
 
 /**
- * Follows a ball that reaches the cup on heading `u` back to where it was `acrossFt` across the
- * fall line, and gives its heading there and how far downhill it has come since.
+ * Every heading in turn, from leftmost at −1 to rightmost at 1. On a fast slope the ball arrives
+ * all but on the fall line, so the scale is logarithmic there.
  */
-function traceBack(u: number, grip: number, acrossFt: number): { heading: number; downFt: number } {
-  const n = 2 * grip;
-  const scale = RUN_PAST_FT / (1 / (n - 2) + (2 * u ** 2) / n + u ** 4 / (n + 2));
-  const a = (2 * scale * u) / (n - 1);
-  const b = (2 * scale * u ** 3) / (n + 1);
+function headingAt(plane: Plane, share: number): number {
+  const halfTangent = Math.sign(share) * Math.exp(Math.tan(Math.PI * (Math.abs(share) - 0.5)));
+  return 2 * Math.atan(isUphill(plane) ? -1 / halfTangent : halfTangent);
+}
 
-  // `turn` is ln(start u / arrival u). The distance across is convex in it, and either term alone
-  // overestimates it, so Newton's method closes in from above without overshooting.
-  let turn = Math.min(Math.log1p(acrossFt / a) / (n - 1), Math.log1p(acrossFt / b) / (n + 1));
-  for (let i = 0; i < NEWTON_STEPS; i++) {
-    const first = a * Math.expm1((n - 1) * turn);
-    const second = b * Math.expm1((n + 1) * turn);
-    turn -= (first + second - acrossFt) / ((n - 1) * (first + a) + (n + 1) * (second + b));
+/** Follows a ball back from the cup, and finds how far to the right it has come in all. */
+function traceBack(
+  bands: readonly Band[],
+  atCup: Plane,
+  heading: number,
+): { crossings: Crossing[]; driftFt: number } {
+  const crossings: Crossing[] = [];
+  let motion: Motion = { speed: speedToRoll(atCup, heading, RUN_PAST_FT), heading };
+  let endsAt: PathPoint = { forwardFt: 0, rightFt: 0, seconds: 0 };
+  let { fall } = atCup;
+
+  for (const band of bands) {
+    const end = { speed: motion.speed, heading: motion.heading + (fall - band.fall) };
+    const tau = tauToCross(band, end, band.depthFt);
+    // It came in along the band, from one side.
+    if (tau === null) return { crossings, driftFt: sideOfEntry(band, end) * Infinity };
+
+    const roll = rewind(band, end, tau);
+    crossings.push({ band, end, endsAt, tau });
+    endsAt = less(endsAt, roll);
+    motion = roll;
+    fall = band.fall;
   }
+  return { crossings, driftFt: -endsAt.rightFt };
+}
 
-  const grown = (power: number): number => Math.expm1(power * turn) / power;
+function sideOfEntry(band: Band, { heading }: Motion): number {
+  const isRightOfFall = (Math.sin(heading) || band.fall) > 0;
+  return isRightOfFall === isUphill(band) ? -1 : 1;
+}
+
+function puttAlong(crossings: readonly Crossing[], distanceFt: number): SolvedPutt | null {
+  const [first] = crossings;
+  if (!first) return null;
+  const hit = rewind(first.band, first.end, first.tau);
+  const ball = less(first.endsAt, hit);
+  const steps = PATH_STEPS / crossings.length;
+  // Even steps of τ would crowd the points at the slow end of each band.
+  const points = crossings.flatMap(({ band, end, endsAt, tau }) =>
+    Array.from({ length: steps }, (_, i) =>
+      less(endsAt, rewind(band, end, tau * (1 - ((i + 1) / steps) ** 1.5))),
+    ),
+  );
+
   return {
-    heading: 2 * Math.atan(u * Math.exp(turn)),
-    downFt: scale * (grown(n - 2) - u ** 4 * grown(n + 2)),
+    aimIn: roundTo(12 * distanceFt * Math.tan(first.band.fall + hit.heading), 0.01),
+    paceFt: roundTo(hit.speed ** 2 / (2 * frictionAt(REFERENCE_STIMP)), 0.001),
+    path: [ball, ...points].map((point) => less(point, ball)),
+  };
+}
+
+function less(point: PathPoint, by: PathPoint): PathPoint {
+  return {
+    forwardFt: point.forwardFt - by.forwardFt,
+    rightFt: point.rightFt - by.rightFt,
+    seconds: point.seconds - by.seconds,
   };
 }

@@ -9,7 +9,6 @@ export const REFERENCE_STIMP = 10;
 
 const LENGTH_PER_SLOPE_PCT = 0.08;
 const STRAIGHT_UNDER_IN = 1;
-const FINGER_WIDTH_IN = 0.75;
 
 export type Side = (typeof SIDES)[number];
 export type Handedness = (typeof HANDS)[number];
@@ -37,13 +36,16 @@ export interface PuttInput<Segment extends BreakSegment> {
   calibration: PutterReference | null;
 }
 
-export interface PuttRead<Segment extends BreakSegment> {
-  measuredFt: number;
-  /** The flat putt at stimp 10 that takes the same stroke. */
-  adjustedFt: number;
+export interface Aim {
   /** Measured from the cup's center. */
   aimIn: number;
   aimSide: Side | 'straight';
+}
+
+export interface PuttRead<Segment extends BreakSegment> extends Aim {
+  measuredFt: number;
+  /** The flat putt at stimp 10 that takes the same stroke. */
+  adjustedFt: number;
   strokeIn: number | null;
   segments: (Segment & { fingers: number })[];
 }
@@ -55,20 +57,31 @@ export function readPutt<Segment extends BreakSegment>(
   const measuredFt = pacedFeet(putt.steps, putt.stepLengthFt);
   const slopeFactor = 1 + slopePct * LENGTH_PER_SLOPE_PCT;
   const adjustedFt = Math.max(1, settle(measuredFt * (REFERENCE_STIMP / stimp) * slopeFactor));
-  const netIn = sum(segments.map((segment) => signedBreak(segment, stimp)));
-  const side = netIn > 0 ? 'right' : 'left';
 
   return {
     measuredFt,
     adjustedFt,
-    aimIn: Math.abs(netIn),
-    aimSide: Math.abs(netIn) < STRAIGHT_UNDER_IN ? 'straight' : side,
+    ...aimAt(sum(segments.map((segment) => signedBreak(segment, stimp)))),
     strokeIn: calibration && strokeLength(adjustedFt, calibration),
     segments: segments.map((segment) => ({
       ...segment,
       fingers: Math.min(MAX_FINGERS, uncappedFingers(segment, measuredFt)),
     })),
   };
+}
+
+/** The aim for an offset from the cup's center, where right is positive. */
+export function aimAt(rightIn: number): Aim {
+  const aimIn = Math.abs(rightIn);
+  return { aimIn, aimSide: aimIn < STRAIGHT_UNDER_IN ? 'straight' : sideOf(rightIn) };
+}
+
+export function sideOf(signed: number): Side {
+  return signed < 0 ? 'left' : 'right';
+}
+
+export function toward(side: Side, size: number): number {
+  return side === 'right' ? size : 0 - size;
 }
 
 export function pacedFeet(steps: number, stepLengthFt: number): number {
@@ -81,17 +94,12 @@ export function breakAtStimp(breakIn: number, stimp: number): number {
 
 /** A segment's share of the aim on this green: right is positive. */
 export function signedBreak({ direction, breakIn }: BreakSegment, stimp: number): number {
-  return (direction === 'right' ? 1 : -1) * breakAtStimp(breakIn, stimp);
+  return toward(direction, breakAtStimp(breakIn, stimp));
 }
 
 /** One finger is an inch of break per foot. */
 export function uncappedFingers({ breakIn, lengthPct }: BreakSegment, measuredFt: number): number {
   return roundTo(breakIn / ((lengthPct / 100) * measuredFt), 0.5);
-}
-
-/** How far from the eye a finger covers an inch per foot, scaled for the green's speed. */
-export function handDistanceIn(stimp: number): number {
-  return (FINGER_WIDTH_IN * 12) / breakAtStimp(1, stimp);
 }
 
 export function oppositeSide(side: Side): Side {

@@ -1,5 +1,5 @@
 import { RANGES } from './ranges';
-import { clamp, sum } from './rounding';
+import { sum } from './rounding';
 
 export const WHOLE_PUTT_PCT = 100;
 
@@ -10,22 +10,38 @@ export function evenShare(index: number, count: number): number {
 }
 
 /**
- * Moves one segment's length toward `wanted` and keeps the total at 100. The next segment gives or
- * takes the difference, and the one after it once that runs out.
+ * Makes one segment a step longer or shorter at its neighbor's expense, so that the total is 100
+ * and the opposite step undoes it. Null where either has no more to give.
  */
-export function resplit(lengths: readonly number[], index: number, wanted: number): number[] {
-  const { min } = RANGES.lengthPct;
-  const result = [...lengths];
-  const length = clamp(wanted, min, WHOLE_PUTT_PCT - min * (lengths.length - 1));
-  result[index] = length;
+export function stepLength(
+  lengths: readonly number[],
+  index: number,
+  direction: 1 | -1,
+): number[] | null {
+  const { min, step } = RANGES.lengthPct;
+  const neighbor = index === lengths.length - 1 ? index - 1 : index + 1;
+  const stepped = lengths.map((each, i) => (i === index ? each + direction * step.imperial : each));
+  const excess = sum(stepped) - WHOLE_PUTT_PCT;
+  const result = stepped.map((each, i) => (i === neighbor ? each - excess : each));
+  return Math.min(...result) < min ? null : result;
+}
 
-  let excess = sum(result) - WHOLE_PUTT_PCT;
-  for (let offset = 1; offset < lengths.length; offset++) {
-    const other = (index + offset) % lengths.length;
-    const before = result[other] ?? min;
-    const after = Math.max(min, before - excess);
-    result[other] = after;
-    excess -= before - after;
-  }
-  return result;
+/** A figure averaged over the whole putt. */
+export function meanByLength<Segment extends { lengthPct: number }>(
+  segments: readonly Segment[],
+  figureOf: (segment: Segment) => number,
+): number {
+  return sum(segments.map((each) => (figureOf(each) * each.lengthPct) / WHOLE_PUTT_PCT));
+}
+
+/** Gives each segment the shares of the way to the cup at which it starts and ends. */
+export function withSpans<Segment extends { lengthPct: number }>(
+  segments: readonly Segment[],
+): (Segment & { from: number; to: number })[] {
+  let to = 0;
+  return segments.map((segment) => {
+    const from = to;
+    to += segment.lengthPct / WHOLE_PUTT_PCT;
+    return { ...segment, from, to };
+  });
 }

@@ -1,11 +1,9 @@
-import {
-  aimAtCup,
-  aimHeadline,
-  fingerWords,
-  handDistanceWords,
-  scaledBreakWords,
-  sideLabels,
-} from './putt-words';
+import * as fc from 'fast-check';
+
+import { anyRead, byBreak, bySlope, readOf } from '@/test-support/putts';
+
+import { aimAtCup, aimHeadline, fingerWords, scaledBreakWords, sideLabels } from './putt-words';
+import { groundLines } from './segment-words';
 
 const plain = (text) => text.replaceAll('\u00A0', ' ');
 
@@ -33,11 +31,59 @@ test('stimp’s effect on the break is spelled out', () => {
   expect(scaledBreakWords(10, 10, 'imperial')).toBeNull();
 });
 
-test('fingers stop at four, and say where to hold the hand', () => {
-  const segment = { lengthPct: 100, direction: 'left', breakIn: 60 };
-  expect(plain(fingerWords(segment, 15))).toBe('4 fingers, left of the cup');
-  expect(plain(fingerWords(segment, 10))).toBe('More than 4 fingers, left of the cup');
-  expect(handDistanceWords(12, 'imperial')).toContain('7½ in');
+test('a solved lag is given in feet and steps, and an entered break stays in inches', () => {
+  const lag = readOf(bySlope([[100, -1, 3]], { steps: 40 / 3, stimp: 11 }));
+  expect(aimHeadline(lag, 'imperial')).toBe('9.6 ft right');
+  expect(aimHeadline(lag, 'metric')).toBe('2.9 m right');
+  expect(plain(aimAtCup(lag, 'imperial'))).toBe('About 3 steps to the right');
+  expect(aimHeadline(readOf(byBreak([[100, -60]], { stimp: 15 })), 'imperial')).toBe('90 in left');
+});
+
+test.each([
+  [bySlope([[100, 0, 2]]), '2 fingers, right of the cup', '15 in'],
+  [byBreak([[100, -60]], { stimp: 12 }), '4 fingers, left of the cup', '7½ in'],
+  [byBreak([[100, 6]], { steps: 10 }), '½ finger, right of the cup', '23 in'],
+  [byBreak([[100, 3]], { steps: 10 }), 'Under ½ finger', 'by eye'],
+  [byBreak([[100, 60]], { steps: 2 }), 'More than 4 fingers', 'by eye'],
+  [byBreak([[100, 0]]), 'No fingers', 'center'],
+])('finger instruction %#', (values, count, how) => {
+  const words = fingerWords(readOf(values), 'imperial');
+  expect([plain(words.count), words.how]).toEqual([count, expect.stringContaining(how)]);
+});
+
+test('the one finger instruction covers the aim, on its side, with a hand that can be held', () => {
+  const figure = (text) => Number(text.match(/[\d½]+/)[0].replace('½', '.5'));
+  fc.assert(
+    fc.property(anyRead, (putt) => {
+      const { count, how } = fingerWords(putt, 'imperial');
+      const covered = (fingers, handIn) => (fingers * 0.75 * 12 * putt.measuredFt) / handIn;
+      const canCover = putt.aimIn >= Math.max(1, covered(0.5, 24)) && putt.aimIn <= covered(4, 6);
+      expect(groundLines(putt, 'imperial').join()).not.toContain('of the cup');
+      expect(count.endsWith(`${putt.aimSide} of the cup`)).toBe(canCover);
+      if (!canCover) return;
+      expect(Math.abs(figure(how) - 15)).toBeLessThanOrEqual(9);
+      expect(Math.abs(covered(figure(count), figure(how)) / putt.aimIn - 1)).toBeLessThan(0.051);
+    }),
+  );
+});
+
+test('each segment is described, and one step is not “1 steps”', () => {
+  const lines = (values) => groundLines(readOf(values), 'imperial').map(plain);
+  expect(lines(byBreak([[100, 0]], { steps: 1 }))).toEqual(['1 step · Flat · stimp 10']);
+  expect(
+    lines(
+      bySlope(
+        [
+          [50, 0, 2],
+          [50, 1, -5],
+        ],
+        { steps: 6 },
+      ),
+    ).slice(0, 2),
+  ).toEqual([
+    'First 9 ft · curves left · 2 fingers · flat',
+    'Last 9 ft · curves right · more than 4 fingers · 1% uphill',
+  ]);
 });
 
 test('the hand swaps toe and heel, and never the high side', () => {

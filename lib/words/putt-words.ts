@@ -1,49 +1,45 @@
 import type { PuttReading } from '@/lib/data/records';
 import { amount, dotted, slopeWords, withHalves } from '@/lib/format/amounts';
+import { fingerAim } from '@/lib/golf/fingers';
 import {
   breakAtStimp,
   CUP_WIDTH_IN,
-  handDistanceIn,
   MAX_FINGERS,
   oppositeSide,
   REFERENCE_STIMP,
-  uncappedFingers,
-  type BreakSegment,
+  type Aim,
   type Handedness,
-  type PuttRead,
   type Side,
 } from '@/lib/golf/putt';
 import { roundTo, settle } from '@/lib/golf/rounding';
+import type { Read, Segment } from '@/lib/golf/slope-read';
 import type { Units } from '@/lib/golf/units';
 
 const INSIDE_EDGE_UNDER_IN = 1.75;
 const EDGE_UNDER_IN = 2.625;
 /** From here on, half an inch is finer than anyone can aim. */
 const WHOLE_INCHES_FROM = 10;
+/** A solved aim wider than this is paced off, not counted in cups. */
+const LAG_OVER_IN = 60;
 
-/** How a side slope feels underfoot, up to each whole percent. */
-const SLOPE_FEELS = [
-  'Dead flat',
-  'Barely there',
-  'Clear underfoot',
-  'Weight on one foot',
-  'You lean against it',
-  'Steep',
-  'Severe',
-];
+type StatedAim = Pick<PuttReading, 'aimIn' | 'aimSide' | 'paceFt'>;
 
-type Aim = Pick<PuttRead<BreakSegment>, 'aimIn' | 'aimSide'>;
-
-/** "9 in right", measured from the cup's center. */
-export function aimHeadline({ aimIn, aimSide }: Aim, units: Units): string {
-  return aimSide === 'straight' ? 'Straight' : `${breakAmount(aimIn, units)} ${aimSide}`;
+/** "9 in right", or for a lag "9.6 ft right", measured from the cup's center. */
+export function aimHeadline(putt: StatedAim, units: Units): string {
+  const { aimIn, aimSide } = putt;
+  if (aimSide === 'straight') return 'Straight';
+  return `${isLag(putt) ? amount(aimIn / 12, 'feet', units) : breakAmount(aimIn, units)} ${aimSide}`;
 }
 
 /** "7 in outside right edge · 1½ cups". */
-export function aimAtCup({ aimIn, aimSide }: Aim, units: Units): string {
+export function aimAtCup(putt: StatedAim & { stepLengthFt: number }, units: Units): string {
+  const { aimIn, aimSide, stepLengthFt } = putt;
   if (aimSide === 'straight') return 'Center of the cup';
   if (aimIn < INSIDE_EDGE_UNDER_IN) return `Inside ${aimSide} edge`;
   if (aimIn < EDGE_UNDER_IN) return aimSide === 'right' ? 'Right edge' : 'Left edge';
+  if (isLag(putt)) {
+    return `About ${counted(roundTo(aimIn / 12 / stepLengthFt, 0.5), 'step')} to the ${aimSide}`;
+  }
 
   const outsideIn = settle(aimIn - CUP_WIDTH_IN / 2);
   const outside = amount(units === 'metric' ? outsideIn : roundTo(outsideIn), 'inches', units);
@@ -55,10 +51,8 @@ export function aimAtCup({ aimIn, aimSide }: Aim, units: Units): string {
 }
 
 /** The picture of a putt, in words. */
-export function describePutt(putt: PuttRead<BreakSegment>, units: Units): string {
-  const stretches = putt.segments.map(({ direction, breakIn }) =>
-    breakIn === 0 ? 'runs straight' : `curves ${oppositeSide(direction)}`,
-  );
+export function describePutt(putt: Read, units: Units): string {
+  const stretches = putt.segments.map((segment) => curveWords(segment, putt));
   const length = amount(putt.measuredFt, 'feet', units);
   return `A ${length} putt that ${stretches.join(', then ')}. Aim: ${aimHeadline(putt, units)}.`;
 }
@@ -70,16 +64,25 @@ export function scaledBreakWords(breakIn: number, stimp: number, units: Units): 
   return `${amount(breakIn, 'inches', units)} → ${scaled} at stimp ${stimp}`;
 }
 
-export function fingerWords(segment: BreakSegment, measuredFt: number): string {
-  const fingers = uncappedFingers(segment, measuredFt);
-  if (fingers === 0) return segment.breakIn === 0 ? 'No fingers, no break' : 'Under ½ finger';
-  const count =
-    fingers > MAX_FINGERS ? `More than ${MAX_FINGERS} fingers` : counted(fingers, 'finger');
-  return `${count}, ${segment.direction} of the cup`;
+export function curveWords({ direction, breakIn, bySlope }: Segment, { paceFt }: Read): string {
+  const isStraight = (paceFt === null ? breakIn : bySlope?.sideSlopePct) === 0;
+  return isStraight ? 'runs straight' : `curves ${oppositeSide(direction)}`;
 }
 
-export function handDistanceWords(stimp: number, units: Units): string {
-  return `Hold your hand about ${amount(handDistanceIn(stimp), 'inches', units)} from your eye`;
+/** The putt's one finger instruction, or why it has none. */
+export function fingerWords(putt: Read, units: Units): { count: string; how: string } {
+  const aim = fingerAim(putt);
+  if (aim) {
+    return {
+      count: `${counted(aim.fingers, 'finger')}, ${aim.side} of the cup`,
+      how: `Hold your hand ${breakAmount(aim.handIn, units)} from your eye`,
+    };
+  }
+  if (putt.aimSide === 'straight') return { count: 'No fingers', how: 'Start it at the center' };
+  // An inch per foot is one finger, so an aim that no hand covers is far to one side of that.
+  const count =
+    putt.aimIn > putt.measuredFt ? `More than ${MAX_FINGERS} fingers` : 'Under ½ finger';
+  return { count, how: 'Pick your spot by eye' };
 }
 
 /** What lies on one side of the line. A straight putt has no high side. */
@@ -89,13 +92,8 @@ export function sideLabels(side: Side, aimSide: Aim['aimSide'], hand: Handedness
   return [side === aimSide ? 'High side' : 'Low side', putterSide];
 }
 
-/** "Segment 2 break", or "Break" where the putt is all one segment. */
-export function segmentFieldName(field: string, index: number, isOnly: boolean): string {
-  return isOnly ? field : `Segment ${index + 1} ${field.toLowerCase()}`;
-}
-
-export function slopeFeel(sideSlopePct: number): string {
-  return SLOPE_FEELS[Math.ceil(sideSlopePct)] ?? '';
+function isLag({ aimIn, paceFt }: StatedAim): boolean {
+  return paceFt !== null && aimIn > LAG_OVER_IN;
 }
 
 function breakAmount(inches: number, units: Units): string {
@@ -103,7 +101,7 @@ function breakAmount(inches: number, units: Units): string {
   return amount(isCoarse ? roundTo(inches) : inches, 'inches', units);
 }
 
-function counted(count: number, noun: string): string {
+export function counted(count: number, noun: string): string {
   return `${withHalves(count)}\u00A0${noun}${count > 1 ? 's' : ''}`;
 }
 
@@ -113,7 +111,9 @@ export function summarizePutt(putt: PuttReading, units: Units): { result: string
     shot: dotted(
       amount(putt.measuredFt, 'feet', units),
       putt.slopePct !== 0 && slopeWords(putt.slopePct),
-      `plays ${amount(putt.adjustedFt, 'feet', units)}`,
+      putt.paceFt === null
+        ? `plays ${amount(putt.adjustedFt, 'feet', units)}`
+        : `pace ${amount(putt.paceFt, 'feet', units)}`,
       `stimp ${putt.stimp}`,
     ),
   };
