@@ -126,19 +126,26 @@ function puttAlong(crossings: readonly Crossing[], distanceFt: number): SolvedPu
   if (!first) return null;
   const hit = rewind(first.band, first.end, first.tau);
   const ball = less(first.endsAt, hit);
-  const steps = PATH_STEPS / crossings.length;
-  // Even steps of τ would crowd the points at the slow end of each band.
-  const points = crossings.flatMap(({ band, end, endsAt, tau }) =>
-    Array.from({ length: steps }, (_, i) =>
-      less(endsAt, rewind(band, end, tau * (1 - ((i + 1) / steps) ** 1.5))),
-    ),
-  );
+  const points = crossings.flatMap((each) => pointsOver(each, PATH_STEPS / crossings.length));
 
   return {
     aimIn: roundTo(12 * distanceFt * Math.tan(first.band.fall + hit.heading), 0.01),
     paceFt: roundTo(hit.speed ** 2 / (2 * frictionAt(REFERENCE_STIMP)), 0.001),
     path: [ball, ...points].map((point) => less(point, ball)),
   };
+}
+
+/** Points about evenly spaced in time, the last of them on the band's far edge. */
+function pointsOver({ band, end, endsAt, tau: whole }: Crossing, count: number): PathPoint[] {
+  const points: PathPoint[] = [];
+  let tau = whole;
+  let roll = rewind(band, end, tau);
+  for (let left = count; left > 1; left--) {
+    tau -= Math.min(roll.seconds / left / roll.speed, tau / 2);
+    roll = rewind(band, end, tau);
+    points.push(less(endsAt, roll));
+  }
+  return [...points, endsAt];
 }
 
 function less(point: PathPoint, by: PathPoint): PathPoint {
