@@ -17,6 +17,7 @@ import { useStableCallback } from '@/lib/use-stable-callback';
 export function ApproachScreen(): ReactElement {
   const shot = useShot(APPROACH_FORM);
   const { values, outcome, change, send } = shot;
+  const hasPlan = outcome.value !== undefined;
   const navigate = useNavigate();
 
   const movePin = (distances: GreenDistances): void =>
@@ -42,7 +43,7 @@ export function ApproachScreen(): ReactElement {
       }
     >
       <ApproachFields values={values} change={change}>
-        {outcome.value && (
+        {hasPlan && (
           <Button
             look="link"
             icon="message-circle"

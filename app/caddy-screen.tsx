@@ -27,6 +27,8 @@ export function CaddyScreen(): ReactElement {
     shot,
     isChanged && record?.setup !== null ? LOSES_ANSWER : undefined,
   );
+  const isInvalid = !consult;
+  const isAnswered = consult?.status === 'answered';
   const isSaved = record !== null && !shot.isReopened;
   const action = record ? 'Update' : 'Save';
 
@@ -69,19 +71,19 @@ export function CaddyScreen(): ReactElement {
               <Button
                 look="secondary"
                 label={isSaved ? 'Saved' : action}
-                disabled={!consult || isSaved}
+                disabled={isInvalid || isSaved}
                 onPress={record ? openSheet : asking.save}
               />
               <Button
                 look="secondary"
                 label="Rulebook"
-                disabled={!consult}
+                disabled={isInvalid}
                 onPress={() => show('rulebook')}
               />
-              {consult?.status === 'answered' ? (
+              {isAnswered ? (
                 <Button label="Answer" spokenLabel="Show answer" onPress={() => show('answer')} />
               ) : (
-                <AskButton label="Ask" isNarrow disabled={!consult} onPress={asking.ask} />
+                <AskButton label="Ask" isNarrow disabled={isInvalid} onPress={asking.ask} />
               )}
             </>
           }

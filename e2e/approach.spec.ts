@@ -4,7 +4,7 @@ import { emulatePhone } from './phone';
 
 const landingOf = (path) => Number(/L([\d.]+) [\d.]+$/.exec(path)![1]);
 
-const ruler = (golfer, name) => golfer.view.getByRole('group', { name: `${name} ruler` });
+const ruler = (golfer, name) => golfer.view.getByRole('radiogroup', { name });
 
 async function rulerEnd(golfer, name) {
   const { x, y } = await centerOf(ruler(golfer, name));

@@ -8,9 +8,14 @@ import { FLAG_HEIGHT, type ApproachSketch } from '@/lib/drawing/approach-sketch'
 import { discPath, pathThrough, type Size } from '@/lib/drawing/geometry';
 
 const TURF_DEPTH = 7;
-const BAR_HEIGHT = 8;
+const BAR_HEIGHT = 7;
 /** From the bars' baseline up to the foot of the ground. */
 const GROUND_LIFT = 12;
+
+const barPath = (from: number, to: number, baseline: number): string => {
+  'worklet';
+  return `M${from} ${baseline}H${to}v${-BAR_HEIGHT}H${from}z`;
+};
 
 const drawGround = ({ fairway, green, bars: [, , , baseline = 0] }: ApproachSketch): string => {
   'worklet';
@@ -29,25 +34,21 @@ const drawFlight = ({ flight }: ApproachSketch): string => {
   return pathThrough(flight);
 };
 
-const drawRollAndFlag = ({ roll, pin: [x = 0, y = 0] }: ApproachSketch): string => {
+// Parts that share a paint share a path, because each path costs time on every frame.
+const drawRollFlagAndCarryBar = ({ roll, pin, bars }: ApproachSketch): string => {
   'worklet';
-  return `${pathThrough(roll)}M${x} ${y}v${-FLAG_HEIGHT}l13 5l-13 5`;
+  const [pinX = 0, pinY = 0] = pin;
+  const [start = 0, landing = 0, , baseline = 0] = bars;
+  const flag = `M${pinX} ${pinY}v${-FLAG_HEIGHT}l13 5l-13 5`;
+  return pathThrough(roll) + flag + barPath(start, landing, baseline);
 };
 
-/** The ball where it lies, and where it stops. */
-const drawBalls = ({ flight, roll }: ApproachSketch): string => {
+/** The ball where it lies and where it stops. */
+const drawBallsAndRollBar = ({ flight, roll, bars }: ApproachSketch): string => {
   'worklet';
-  return [flight, roll.slice(2)].map(([x = 0, y = 0]) => discPath(x, y - 2, 3.5)).join('');
-};
-
-const drawCarryBar = ({ bars: [start = 0, landing = 0, , y = 0] }: ApproachSketch): string => {
-  'worklet';
-  return `M${start} ${y}H${landing}v${-BAR_HEIGHT}H${start}z`;
-};
-
-const drawRollBar = ({ bars: [, landing = 0, end = 0, y = 0] }: ApproachSketch): string => {
-  'worklet';
-  return `M${landing} ${y}H${end}v${-BAR_HEIGHT}H${landing}z`;
+  const [, landing = 0, end = 0, baseline = 0] = bars;
+  const balls = [flight, roll.slice(2)].map(([x = 0, y = 0]) => discPath(x, y - 2, 3.5));
+  return balls.join('') + barPath(landing, end, baseline);
 };
 
 interface ArcPictureProps extends Size {
@@ -66,10 +67,8 @@ export function ArcPicture({ sketch, isHeld, width, height }: ArcPictureProps): 
       <GlidingPath glide={glide} draw={drawGround} fill={colors.hairline} />
       <GlidingPath glide={glide} draw={drawGreen} fill={colors.fringe} />
       <GlidingPath {...pen} testID="arc" draw={drawFlight} strokeWidth={2.5} />
-      <GlidingPath {...pen} testID="flag" draw={drawRollAndFlag} fill={colors.pine} />
-      <GlidingPath {...pen} draw={drawBalls} fill={colors.card} />
-      <GlidingPath {...pen} draw={drawRollBar} fill={colors.turf} strokeWidth={1} />
-      <GlidingPath {...pen} draw={drawCarryBar} fill={colors.pine} strokeWidth={1} />
+      <GlidingPath {...pen} testID="flag" draw={drawRollFlagAndCarryBar} fill={colors.pine} />
+      <GlidingPath {...pen} draw={drawBallsAndRollBar} fill={colors.card} />
     </Svg>
   );
 }

@@ -25,13 +25,14 @@ export function DistanceRuler(props: NumberFieldProps & { onFocus: () => void })
   const tapeWidth = width - 2 * (space.md + BORDER) - (isLargeType ? 0 : NUMBER_WIDTH);
   const height = RULER.height * fontScale;
   const last = toShown(range.max, unit, 1);
+  const shown = isValid(value) ? toShown(value, unit, 1) : null;
 
-  const setTo = useStableCallback((shown: number) =>
-    onChange(fromShown(shown, range, units), 'thumb'),
+  const setTo = useStableCallback((picked: number) =>
+    onChange(fromShown(picked, range, units), 'thumb'),
   );
   const { scroller, handlers, nearMiddle } = useStripScroll({
     pitch: RULER.pitch,
-    chosen: isValid(value) ? toShown(value, unit, 1) : null,
+    chosen: shown,
     onSlide: setTo,
   });
 
@@ -56,15 +57,15 @@ export function DistanceRuler(props: NumberFieldProps & { onFocus: () => void })
             ref={scroller}
             horizontal
             tabIndex={0}
-            role="group"
-            aria-label={`${name} ruler`}
+            role="radiogroup"
+            aria-label={name}
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ width: tapeWidth + last * RULER.pitch, height }}
             {...handlers}
           >
             <RulerMarks
-              name={name}
+              chosen={shown !== null && shown % RULER.markEvery === 0 ? shown : null}
               unit={unit}
               middle={Math.round(nearMiddle / RULER.markEvery)}
               last={last}

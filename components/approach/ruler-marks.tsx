@@ -14,6 +14,8 @@ export const RULER = { pitch: 6, height: 46, markEvery: 10 };
 const MARK_WIDTH = RULER.pitch * RULER.markEvery;
 /** Marks are drawn this far either side of the middle: about a screen beyond each edge. */
 const DRAWN_MARKS = 8;
+/** Any larger, and the figures would run together. */
+const MAX_TYPE_SCALE = 1.6;
 const TICK = { one: 7, five: 11, ten: 16 };
 const TICKS = Array.from({ length: RULER.markEvery + 1 }, (_, index) => {
   const isFive = index % RULER.markEvery === 0;
@@ -22,7 +24,8 @@ const TICKS = Array.from({ length: RULER.markEvery + 1 }, (_, index) => {
 }).join('');
 
 interface RulerMarksProps {
-  name: string;
+  /** The mark that the needle is on, if any. */
+  chosen: number | null;
   unit: Unit;
   /** Which mark is near the needle. */
   middle: number;
@@ -34,14 +37,15 @@ interface RulerMarksProps {
 
 /** The tape's tens, each of which can be tapped. */
 export function RulerMarks(props: RulerMarksProps): ReactElement[] {
-  const { name, unit, middle, last, zeroAt, onPick } = props;
+  const { chosen, unit, middle, last, zeroAt, onPick } = props;
   return Array.from({ length: 2 * DRAWN_MARKS + 1 }, (_, index) => middle - DRAWN_MARKS + index)
     .map((mark) => mark * RULER.markEvery)
     .filter((shown) => shown >= 0 && shown <= last)
     .map((shown) => (
       <Mark
         key={shown}
-        label={`${name}: ${withUnit(String(shown), unit)}`}
+        label={withUnit(String(shown), unit)}
+        isChosen={shown === chosen}
         shown={shown}
         left={zeroAt + shown * RULER.pitch - MARK_WIDTH / 2}
         onPick={onPick}
@@ -52,21 +56,23 @@ export function RulerMarks(props: RulerMarksProps): ReactElement[] {
 interface MarkProps {
   label: string;
   shown: number;
+  isChosen: boolean;
   left: number;
   onPick: (shown: number) => void;
 }
 
-const Mark = memo(function Mark({ label, shown, left, onPick }: MarkProps): ReactElement {
+const Mark = memo(function Mark({ label, shown, isChosen, left, onPick }: MarkProps): ReactElement {
   return (
     <Tappable
       label={label}
-      repeats
+      role="radio"
+      aria-checked={isChosen}
       // The keyboard's way in is the typed number.
       tabIndex={-1}
       style={[styles.mark, { left }]}
       onPress={() => onPick(shown)}
     >
-      <AppText variant="link" color={colors.second}>
+      <AppText variant="link" color={colors.second} maxFontSizeMultiplier={MAX_TYPE_SCALE}>
         {shown}
       </AppText>
       <Svg width={MARK_WIDTH} height={TICK.ten}>

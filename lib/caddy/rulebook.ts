@@ -8,6 +8,7 @@ import { sizeUp, type Golfer, type Situation } from './situation';
 export const RULEBOOK_NAME = 'Built-in rulebook (no AI model)';
 
 const ANY_GOLFER: Golfer = { units: 'imperial', bagClub: null };
+const RELEASE = 'Land it short of the flag and let it release.';
 const BALL_POSITIONS = ['a touch back', 'in the middle of your stance', 'forward of center'];
 /** A rise or drop of this share of a feel shot's length changes how it is played. */
 const STEEP_SHARE = 0.15;
@@ -98,7 +99,7 @@ function swing({ ground, slope, strongWind, isPartSwing, bagClub }: Situation): 
 }
 
 function fullClub(shot: Situation): string {
-  const { bagClub, ground, reach, strongWind, playsLikeYd, isPartSwing, yards } = shot;
+  const { bagClub, ground, reach, depth, strongWind, playsLikeYd, isPartSwing, yards } = shot;
   const isAtGreen = reach === 'reaches' || reach === 'unknown';
   const run =
     isAtGreen && (ground.run ?? (strongWind === 'tail' && 'Downwind it is slow to stop.'));
@@ -107,7 +108,7 @@ function fullClub(shot: Situation): string {
   if (!bagClub) {
     return sentences(
       `It plays about ${yards(playsLikeYd)}${isPartSwing ? ': a pitch with a wedge, not a full swing' : ''}.`,
-      run,
+      run || (isAtGreen && (depth === 'front' ? 'Land it just on the green.' : RELEASE)),
       reach === 'unknown' && `If that is out of your range, ${layUp}.`,
       reach === 'lay_up' && `That is out of range, so ${layUp}.`,
       ground.caution,
@@ -136,7 +137,7 @@ function fullClub(shot: Situation): string {
     }.`,
     runPastYd >= PIN_HIGH_YD
       ? `Land it just on the green, and accept that it may run ${yards(runPastYd)} past the pin.`
-      : run || (flight?.rollYd ? 'Land it short of the flag and let it release.' : null),
+      : run || (flight?.rollYd ? RELEASE : null),
     ground.caution,
   );
 }

@@ -10,7 +10,8 @@ export function describeClub(club: Club, units: Units): string {
   const partSwings = SWING_LENGTHS.map((length) => {
     const carryYd = club.partCarriesYd?.[length];
     return (
-      carryYd !== undefined && `${PART_SWING_WORDS[length]} ${amount(carryYd, 'yards', units)}`
+      carryYd !== undefined &&
+      `${PART_SWING_WORDS[length].replace(' ', '\u00A0')} ${amount(carryYd, 'yards', units)}`
     );
   });
   return dotted(
