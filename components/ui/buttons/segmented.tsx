@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useViewport } from '@/components/ui/layout/use-viewport';
 import { AppText } from '@/components/ui/text/app-text';
 import { CORNER, colors } from '@/constants/theme';
+import { dotted } from '@/lib/format/amounts';
+import { useStableCallback } from '@/lib/use-stable-callback';
 
 import { optionColor, OptionTile } from './option-tile';
 
@@ -23,32 +25,55 @@ export interface ChoiceProps<T> {
 /** Two or three choices that share a track. */
 export function Segmented<T>({ label, choices, value, onChange }: ChoiceProps<T>): ReactElement {
   const { isLargeType } = useViewport();
+  const onPick = useStableCallback((index: number) => {
+    const choice = choices[index];
+    if (choice) onChange(choice.value);
+  });
+
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, !isLargeType && styles.row]}>
-      {choices.map((choice) => {
-        const isChosen = choice.value === value;
-        return (
-          <OptionTile
-            key={choice.label}
-            label={choice.detail ? `${choice.label} · ${choice.detail}` : choice.label}
-            isChosen={isChosen}
-            style={[styles.segment, !isLargeType && styles.share]}
-            onPress={() => onChange(choice.value)}
-          >
-            <AppText variant="control" color={optionColor(isChosen)}>
-              {choice.label}
-            </AppText>
-            {choice.detail && (
-              <AppText variant="fine" color={optionColor(isChosen)} style={styles.detail}>
-                {choice.detail}
-              </AppText>
-            )}
-          </OptionTile>
-        );
-      })}
+      {choices.map((choice, index) => (
+        <Option
+          key={choice.label}
+          index={index}
+          label={choice.label}
+          detail={choice.detail}
+          isChosen={choice.value === value}
+          isInRow={!isLargeType}
+          onPick={onPick}
+        />
+      ))}
     </View>
   );
 }
+
+interface OptionProps extends Omit<Choice<unknown>, 'value'> {
+  index: number;
+  isChosen: boolean;
+  isInRow: boolean;
+  onPick: (index: number) => void;
+}
+
+const Option = memo(function Option(props: OptionProps): ReactElement {
+  const { index, label, detail, isChosen, isInRow, onPick } = props;
+  return (
+    <OptionTile
+      label={dotted(label, detail)}
+      isChosen={isChosen}
+      style={[styles.segment, isInRow && styles.share]}
+      onPress={() => onPick(index)}
+    >
+      <AppText variant="control" color={optionColor(isChosen)}>
+        {label}
+      </AppText>
+      {detail && (
+        <AppText variant="fine" color={optionColor(isChosen)} style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
+    </OptionTile>
+  );
+});
 
 const styles = StyleSheet.create({
   track: { borderRadius: CORNER, backgroundColor: colors.recess },
