@@ -10,6 +10,9 @@ test.describe.configure({ timeout: 300_000 });
 /** Runs in the page: controls under 44 pt, and text that is cut off or runs off the screen. */
 function findLayoutFaults(view: Element) {
   const faults: string[] = [];
+  const strips = [...view.querySelectorAll('div')].filter(
+    (node) => getComputedStyle(node).overflowX === 'auto',
+  );
   for (const node of view.querySelectorAll<HTMLElement>('*')) {
     const { width, height, left, right } = node.getBoundingClientRect();
     if (width === 0 || node.closest('svg') || /feather/.test(node.style.fontFamily)) continue;
@@ -19,7 +22,7 @@ function findLayoutFaults(view: Element) {
     }
     if (!node.matches('[dir=auto]') || height === 0) continue;
     const tile = node.closest('[role=radio]')?.getBoundingClientRect();
-    const isInStrip = node.closest('[role=radiogroup]') !== null;
+    const isInStrip = strips.some((strip) => strip.contains(node));
     const isOutside = tile
       ? left < tile.left || right > tile.right
       : !isInStrip && (left < 0 || right > innerWidth);

@@ -8,16 +8,20 @@ export class FakeStore {
   /** `interrupted` stores the value and still fails, as when the app is killed mid-call. */
   nextWrite: 'ok' | 'fails' | 'interrupted' = 'ok';
   unreadableKeys = new Set<string>();
+  /** A killed app cannot undo its write, so nothing more is stored until the next read. */
+  private isKilled = false;
 
   reset() {
     Object.assign(this, new FakeStore());
   }
 
   async getAllKeys() {
+    this.isKilled = false;
     return [...this.values.keys()];
   }
 
   async getItem(key: string) {
+    this.isKilled = false;
     const value = this.values.get(key) ?? null;
     if (this.unreadableKeys.has(key)) throw new Error('disk I/O error');
     if (value && Buffer.byteLength(value) > ANDROID_READABLE_BYTES) throw new Error('Row too big');
@@ -40,7 +44,8 @@ export class FakeStore {
   }
 
   private write(apply: () => void) {
-    const fate = this.nextWrite;
+    const fate = this.isKilled ? 'fails' : this.nextWrite;
+    this.isKilled ||= fate === 'interrupted';
     this.nextWrite = 'ok';
     if (fate !== 'fails') apply();
     if (fate !== 'ok') throw new Error('disk I/O error');
