@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupRows } from '@/components/backup/backup-rows';
 import { Disclosure } from '@/components/caddy/disclosure';
 import { ListItem } from '@/components/ui/buttons/list-item';
 import { DeleteSheet } from '@/components/ui/layout/delete-sheet';
 import { Section } from '@/components/ui/layout/section';
 import { AppText } from '@/components/ui/text/app-text';
 import { colors, space } from '@/constants/theme';
+import { deleteSharedFiles } from '@/lib/backup/files';
 import { crashSink } from '@/lib/crash/reports';
 import { deleteAllData } from '@/lib/data/app-data';
 import { useProfile, type SettingsChange } from '@/lib/data/profile';
@@ -21,6 +23,7 @@ export function PrivacySettings({ onChange }: PrivacySettingsProps): ReactElemen
 
   async function deleteEverything(): Promise<void> {
     await deleteAllData();
+    deleteSharedFiles();
     crashSink.reports = [];
   }
 
@@ -38,9 +41,11 @@ export function PrivacySettings({ onChange }: PrivacySettingsProps): ReactElemen
 
       <Section title="Your data">
         <AppText>
-          Everything you save lives on this phone only. There is no account and no backup.
+          Everything you save lives on this phone only. There is no account, so keep a backup for
+          your next phone.
         </AppText>
         <View style={styles.rows}>
+          <BackupRows />
           <ListItem
             title="Crash reports"
             detail="They hold none of your inputs. This version has nowhere to send them."

@@ -37,13 +37,20 @@ export function pageKey(table: Table<unknown>, id: string): string {
 
 /** Null for a page that is corrupt or in another format. A missing page is an empty one. */
 export function decodePage<Row>(table: Table<Row>, text: string | null): StoredPage<Row> | null {
-  const page: StoredPage<Row> = { rows: [], unreadable: [] };
-  if (text === null) return page;
+  if (text === null) return { rows: [], unreadable: [] };
   const stored = parseJsonAs(pageSchema, text);
-  if (!stored) return null;
+  return stored ? decodeRows(table, stored.format, stored.rows) : null;
+}
 
-  const migrate = stored.format === 1 ? table.fromFormat1 : undefined;
-  for (const found of stored.rows) {
+/** Brings rows that were written in `format` up to date, and sets the invalid ones apart. */
+export function decodeRows<Row>(
+  table: Table<Row>,
+  format: number,
+  rows: readonly unknown[],
+): StoredPage<Row> {
+  const page: StoredPage<Row> = { rows: [], unreadable: [] };
+  const migrate = format === 1 ? table.fromFormat1 : undefined;
+  for (const found of rows) {
     const row = migrate && v.is(anyRow, found) ? migrate(found) : found;
     // Checked and not parsed, so that a row keeps the fields that this version does not know.
     if (v.is(table.schema, row)) page.rows.push(row);
