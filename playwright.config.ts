@@ -13,6 +13,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
+    // A service worker would answer ahead of `page.route`. The installed app's tests allow it.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     launchOptions: { executablePath: findBrowser() },
   },

@@ -1,7 +1,3 @@
-import Feather from '@expo/vector-icons/Feather';
-import { Fraunces_500Medium } from '@expo-google-fonts/fraunces/500Medium';
-import { Fraunces_700Bold } from '@expo-google-fonts/fraunces/700Bold';
-import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -11,25 +7,22 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { TapShield } from '@/components/ui/buttons/tap-shield';
 import { Toast } from '@/components/ui/feedback/toast';
-import { colors, COLUMN_WIDTH, serif } from '@/constants/theme';
+import { colors, COLUMN_WIDTH } from '@/constants/theme';
 import { openData } from '@/lib/data/app-data';
 
+import { cacheForOffline } from './hosting';
+import { loadFonts } from './load-fonts';
 import { Navigator } from './navigator';
 import { RecoveryBoundary } from './recovery-boundary';
-
-const FONTS = {
-  [serif.medium]: Fraunces_500Medium,
-  [serif.bold]: Fraunces_700Bold,
-  ...Feather.font,
-};
 
 export function GolfCaddy(): ReactElement | null {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
-    void Promise.allSettled([openData(), loadAsync(FONTS)]).then(() => {
+    void Promise.allSettled([openData(), loadFonts()]).then(() => {
       setReady(true);
       hide();
+      cacheForOffline();
     });
   }, []);
 

@@ -52,7 +52,8 @@ test('no screen or sheet has an axe violation, and nothing is requested but the 
       .toEqual([]);
   });
 
-  const ownFile = /^GET \/(|favicon\.ico|_expo\/static\/[^?]+|assets\/[^?]+)$/;
+  const ownFile =
+    /^GET \/(|favicon\.ico|manifest\.json|icon-\w+\.png|_expo\/static\/[^?]+|assets\/[^?]+)$/;
   expect([...requests].filter((request) => !ownFile.test(request))).toEqual(['POST /caddy']);
 });
 

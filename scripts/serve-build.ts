@@ -8,8 +8,11 @@ export interface RunningBuild {
 }
 
 /** Runs the built golf-caddy command on a free port, with no setting but those given. */
-export async function serveBuild(settings: Record<string, string> = {}): Promise<RunningBuild> {
-  const child = spawn(process.execPath, ['dist/golf-caddy.js'], {
+export async function serveBuild(
+  settings: Record<string, string> = {},
+  folder = 'dist',
+): Promise<RunningBuild> {
+  const child = spawn(process.execPath, [`${folder}/golf-caddy.js`], {
     env: { NODE_ENV: 'production', PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -2,14 +2,13 @@ import { extname } from 'node:path';
 
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type MiddlewareHandler } from 'hono';
-import { compress } from 'hono/compress';
 import { etag } from 'hono/etag';
 import { secureHeaders } from 'hono/secure-headers';
 
 import { CADDY_PATH } from '@/lib/caddy/contract';
 
 /** Expo puts an MD5 of the content in the name of each bundle and asset. */
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 /** The exported web app in `root`. Mount it after the API, whose routes then come first. */
 export function webFiles(root: string): Hono {
@@ -18,7 +17,6 @@ export function webFiles(root: string): Hono {
     '*',
     secureHeaders(),
     ignoreRange,
-    compress(),
     etag(),
     cacheControl,
     serveStatic({ root, precompressed: true, rewriteRequestPath: fileFor }),
