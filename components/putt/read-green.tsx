@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   sides: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'none' },
   sidesOverlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   // Opaque, so that no arrow runs through the words.
-  side: { flexShrink: 1, padding: 10, backgroundColor: colors.turf },
+  side: { flexShrink: 1, minWidth: '33%', padding: 10, backgroundColor: colors.turf },
 });

@@ -107,7 +107,7 @@ function meanUphill(segments: readonly SegmentValues[]): number {
   const sized = segments.map((each) => ({ ...each, lengthPct: numberOrZero(each.lengthPct) }));
   const mean = meanByLength(sized, (each) => numberOrZero(each.slopePct));
   // Lengths that are still being typed may total more than 100.
-  return clamp(roundTo(mean, 0.01), min, max);
+  return clamp(segments.length > 1 ? roundTo(mean, 0.1) : mean, min, max);
 }
 
 function numberOrZero(entry: Entry = 0): number {
