@@ -32,7 +32,9 @@ test('3. stroke length', async ({ golfer }) => {
 test('4. break segments', async ({ golfer }) => {
   await golfer.open('Putt');
   await golfer.tap('Add segment');
-  await golfer.type({ 'Segment 1 break': 4, 'Segment 2 break': 4 });
+  await golfer.type({ 'Segment 2 break': 4 });
+  await golfer.choose('Segment', /^Segment 1/);
+  await golfer.type({ 'Segment 1 break': 4 });
   await expect(golfer.answer).toContainText('8 in right');
   await golfer.choose('Segment 1 side to aim', /^Aim left/);
   await expect(golfer.answer).toContainText('Straight');

@@ -38,10 +38,11 @@ export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide 
   const animated = !useReducedMotion();
   // Phones cancel the touch once a drag begins, and browsers report no drags, so both are tracked.
   const grip = useRef({ ...LET_GO, lastStop: nearMiddle });
+  const isLaidOut = useRef(false);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
-    if (isSliding || chosen === null) return;
+    if (isSliding || chosen === null || !isLaidOut.current) return;
     // Android never reports the end of a canceled drag, and this scroll must not pass for one.
     Object.assign(grip.current, LET_GO);
     // Scrolling forces a layout, so it waits for the frame and lets the answer go first.
@@ -64,14 +65,18 @@ export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide 
   }
 
   function setGrip(kind: 'touch' | 'drag', isDown: boolean): void {
+    // A quick flick can lift before its first scroll is reported.
+    if (grip.current[kind] && !isDown) grip.current.fling = true;
     grip.current[kind] = isDown;
     awaitRest();
   }
 
   const handlers: ScrollViewProps = {
     scrollEventThrottle: 16,
-    onLayout: () =>
-      scroller.current?.scrollTo({ x: (chosen ?? nearMiddle) * pitch, animated: false }),
+    onLayout() {
+      isLaidOut.current = true;
+      scroller.current?.scrollTo({ x: (chosen ?? nearMiddle) * pitch, animated: false });
+    },
     onTouchMove: () => setGrip('touch', true),
     onTouchEnd: () => setGrip('touch', false),
     onTouchCancel: () => setGrip('touch', false),
