@@ -12,7 +12,10 @@ interface BoundaryState {
 }
 
 /** Turns a render error into a way back, in place of a blank screen. */
-export class RecoveryBoundary extends Component<{ children: ReactNode }, BoundaryState> {
+export class RecoveryBoundary extends Component<
+  { children: ReactNode; onRestart?: () => void },
+  BoundaryState
+> {
   state: BoundaryState = { hasFailed: false };
 
   static getDerivedStateFromError(): BoundaryState {
@@ -24,6 +27,7 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, Boundar
   }
 
   private readonly restart = (): void => {
+    this.props.onRestart?.();
     this.setState({ hasFailed: false });
   };
 

@@ -52,7 +52,7 @@ export class Golfer {
   }
 
   async relaunch(): Promise<void> {
-    await this.launch(this.page.url());
+    await this.launch(new URL('/', this.page.url()).href);
   }
 
   async tap(name: string | RegExp): Promise<void> {

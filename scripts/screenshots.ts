@@ -39,6 +39,7 @@ async function pictureTour(
     deviceScaleFactor: 2,
     hasTouch: true,
     isMobile: true,
+    serviceWorkers: 'block',
   });
   await emulatePhone(page, viewport.width, viewport.height);
   if (typeScale > 1) await enlargeType(page, typeScale);

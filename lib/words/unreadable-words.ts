@@ -1,5 +1,7 @@
 import type { Unreadable } from '@/lib/data/tables';
 
+import { joinList } from './join-list';
+
 const AFFECTED: Record<keyof Unreadable, string> = {
   settings: 'your settings',
   putter: 'your putter calibration',
@@ -34,9 +36,6 @@ export function unreadableReports(unreadable: Unreadable): UnreadableReport[] {
 }
 
 export function unreadableWords(reports: readonly UnreadableReport[]): string {
-  const list = reports
-    .map(({ what }) => what)
-    .join(', ')
-    .replace(/, ([^,]+)$/, ' and $1');
+  const list = joinList(reports.map(({ what }) => what));
   return `Could not read ${list}: damaged, or from a newer version of the app. Nothing has been overwritten, and everything else is as you left it.`;
 }

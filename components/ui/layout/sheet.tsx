@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/buttons/icon-button';
 import { TapShield } from '@/components/ui/buttons/tap-shield';
 import { Notice } from '@/components/ui/feedback/notice';
+import { useBackAction } from '@/components/ui/hooks/use-back-action';
 import { AppText } from '@/components/ui/text/app-text';
 import { colors, COLUMN_WIDTH, space, TOUCH_SIZE } from '@/constants/theme';
 
@@ -25,6 +26,7 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement {
   const { title, actions, problem, holdsOpen, onClose, children } = props;
   const { top, bottom } = useSafeAreaInsets();
+  useBackAction(onClose);
 
   return (
     <Modal
