@@ -11,6 +11,24 @@ async function rulerEnd(golfer, name) {
   return { x: x + 100, y };
 }
 
+/** One touch, which moves as a golfer's does: until the needle is on the figure. */
+async function slideTo(golfer, name, yards) {
+  const finger = await rulerEnd(golfer, name);
+  const session = await golfer.page.context().newCDPSession(golfer.page);
+  const touch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const pixelsToGo = async () =>
+    yards * 6 - (await ruler(golfer, name).evaluate((node) => node.scrollLeft));
+
+  await touch('touchStart', [finger]);
+  for (let left = await pixelsToGo(); Math.abs(left) > 1; left = await pixelsToGo()) {
+    finger.x -= Math.trunc(left / 2);
+    await touch('touchMove', [finger]);
+    await golfer.page.waitForTimeout(150);
+  }
+  await touch('touchEnd', []);
+}
+
 /** Opens the approach, and records every shape that the arc takes from then on. */
 async function watchArc(golfer) {
   await golfer.open('Approach');
@@ -95,12 +113,11 @@ test('an ordinary approach takes four touches from Home, with no keyboard or scr
   await golfer.setUp();
   await golfer.open('Home');
 
-  // A yard is 6 px, and the browser takes the first 15 to know that it is a scroll.
   await golfer.tap(/^Approach Caddy/);
-  await golfer.slide(await rulerEnd(golfer, 'To pin'), { x: -27 * 6 - 15, y: 0 }, 120);
+  await slideTo(golfer, 'To pin', 147);
   await expect(golfer.field('To front')).toHaveValue('127');
   await expect(ruler(golfer, 'To front')).toHaveJSProperty('scrollLeft', 127 * 6);
-  await golfer.slide(await rulerEnd(golfer, 'To front'), { x: -5 * 6 - 15, y: 0 }, 30);
+  await slideTo(golfer, 'To front', 132);
   await expect(golfer.button('Increase Elevation')).toBeInViewport({ ratio: 1 });
   await golfer.tap('Increase Elevation');
 

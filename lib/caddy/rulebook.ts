@@ -130,11 +130,10 @@ function fullClub(shot: Situation): string {
       ground.caution ?? 'If there is trouble in front, stay short of it.',
     );
   }
+  const other = partSwing?.name === name ? 'about' : `or your ${partSwing?.name} with`;
   const runPastYd = flight?.runPastYd ?? 0;
   return sentences(
-    `Hit your ${name} at ${powerPct}%${
-      partSwing ? `, or your ${partSwing.name} with a ${PART_SWING_WORDS[partSwing.length]}` : ''
-    }.`,
+    `Hit your ${name} at ${powerPct}%${partSwing ? `, ${other} a ${PART_SWING_WORDS[partSwing.length]}` : ''}.`,
     runPastYd >= PIN_HIGH_YD
       ? `Land it just on the green, and accept that it may run ${yards(runPastYd)} past the pin.`
       : run || (flight?.rollYd ? RELEASE : null),

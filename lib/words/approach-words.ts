@@ -36,7 +36,7 @@ export function finishWords(plan: Plan, units: Units): string {
   const { frontYd, pinYd, runPastYd, slopePct, stimp } = plan;
   const yards = (value: number): string => amount(value, 'yards', units);
   const onByYd = actualFlight(plan).landAtYd - frontYd;
-  if (onByYd < 0) return `Lands short: the green starts at ${yards(frontYd)}`;
+  if (onByYd < 0) return `Lands short of the green, which starts at ${yards(frontYd)}`;
   if (plan.outOfRange) return 'Still lands on the green, short of the ideal spot';
   if (runPastYd === 0) return `Lands ${yards(onByYd)} onto the green and stops by the pin`;
 

@@ -18,18 +18,19 @@ interface ClubAndPowerProps {
 
 /** "PW 94%", no taller for a long name than for a short one. */
 export function ClubAndPower({ name, power, size = 'answer' }: ClubAndPowerProps): ReactElement {
-  const { isLargeType, width } = useViewport();
-  const smaller = width < NARROW_UNDER ? 'title' : 'answer';
+  const { isLargeType, width, fontScale } = useViewport();
+  const smaller = width / fontScale < NARROW_UNDER ? 'title' : 'answer';
   const variant = name.length > LONGEST_NAME.hero ? smaller : size;
   const isLong = name.length > LONGEST_NAME.answer;
-  const lines = isLong ? 2 : 1;
+  // A short name is never cut: where it does not fit, its power goes under it.
+  const isHeldIn = isLong && !isLargeType;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isHeldIn && styles.wraps]}>
       <AppText
         variant={isLong ? 'control' : variant}
         color={colors.pine}
-        numberOfLines={isLargeType ? undefined : lines}
+        numberOfLines={isHeldIn ? 2 : undefined}
         style={styles.name}
       >
         {name}
@@ -41,6 +42,7 @@ export function ClubAndPower({ name, power, size = 'answer' }: ClubAndPowerProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  wraps: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
   power: { flexShrink: 0 },
 });
