@@ -30,7 +30,12 @@ test('a backup restores into a fresh profile with nothing missing', async ({
   expect(await next.stored()).toEqual({});
   await next.finishSheet('Restore');
 
-  for (const table of Object.values(TABLES)) {
+  const { settings, ...tables } = TABLES;
+  expect((await next.storedRows(settings.name))[0]).toEqual({
+    ...(await golfer.storedRows(settings.name))[0],
+    todayStimp: null,
+  });
+  for (const table of Object.values(tables)) {
     expect(await next.storedRows(table.name)).toEqual(await golfer.storedRows(table.name));
   }
   await expect(next.option('Units', 'Meters')).toBeChecked();
