@@ -17,6 +17,7 @@ import { RecoveryBoundary } from './recovery-boundary';
 
 export function GolfCaddy(): ReactElement | null {
   const [isReady, setReady] = useState(false);
+  const [hasRestarted, setRestarted] = useState(false);
 
   useEffect(() => {
     void Promise.allSettled([openData(), loadFonts()]).then(() => {
@@ -31,8 +32,8 @@ export function GolfCaddy(): ReactElement | null {
     <GestureHandlerRootView style={styles.window}>
       <SafeAreaProvider>
         <View style={styles.column}>
-          <RecoveryBoundary>
-            <Navigator />
+          <RecoveryBoundary onRestart={() => setRestarted(true)}>
+            <Navigator startsAtHome={hasRestarted} />
             <Toast />
           </RecoveryBoundary>
         </View>

@@ -3,7 +3,11 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type DocumentTitleOptions,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,9 +26,11 @@ import { CalibrationScreen } from './calibration-screen';
 import { ChipScreen } from './chip-screen';
 import { HistoryScreen } from './history-screen';
 import { HomeScreen } from './home-screen';
+import { LINKING } from './linking';
 import { PuttScreen } from './putt-screen';
 import { SettingsScreen } from './settings-screen';
 
+const IS_WEB = Platform.OS === 'web';
 const TAB_BAR_HEIGHT = 56;
 const THEME = {
   ...DefaultTheme,
@@ -35,23 +41,40 @@ const THEME = {
     border: colors.hairline,
   },
 };
+const PAGE_TITLE: DocumentTitleOptions = {
+  formatter: (options, route) =>
+    route?.name === 'Home' ? 'Golf Caddy' : `${options?.title ?? route?.name} · Golf Caddy`,
+};
 const OFF_THE_BAR: BottomTabNavigationOptions = {
   tabBarButton: () => null,
   tabBarItemStyle: { display: 'none' },
 };
 
 // Phones have this on already. On the web it keeps the keyboard's focus out of hidden tabs.
-if (Platform.OS === 'web') enableScreens();
+if (IS_WEB) enableScreens();
 
 const Tabs = createBottomTabNavigator<Routes>();
 
-export function Navigator(): ReactElement {
+interface NavigatorProps {
+  /** After a crash, the browser's address would only reopen the screen that failed. */
+  startsAtHome: boolean;
+}
+
+export function Navigator({ startsAtHome }: NavigatorProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     // Dismissing the keyboard blurs the field, which checks and keeps what was typed.
-    <NavigationContainer theme={THEME} direction="ltr" onStateChange={() => Keyboard.dismiss()}>
+    <NavigationContainer
+      theme={THEME}
+      direction="ltr"
+      linking={IS_WEB ? LINKING : undefined}
+      initialState={startsAtHome ? { routes: [{ name: 'Home' }] } : undefined}
+      documentTitle={PAGE_TITLE}
+      onStateChange={() => Keyboard.dismiss()}
+    >
       <Tabs.Navigator
-        backBehavior="history"
+        // A browser's history keeps every visit, and the two must stay in step.
+        backBehavior={IS_WEB ? 'fullHistory' : 'history'}
         tabBar={(props) => (
           <View role="navigation">
             <BottomTabBar {...props} />
