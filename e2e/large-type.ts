@@ -20,7 +20,7 @@ export async function enlargeType(page: Page, scale: number): Promise<void> {
       for (const [node, size, line, family] of fresh) {
         grown.add(node);
         if (/feather/i.test(family)) continue;
-        const by = parseFloat(size) >= ${DISPLAY_TYPE.fromSize} ? ${DISPLAY_TYPE.maxScale} : ${scale};
+        const by = parseFloat(size) >= ${DISPLAY_TYPE.fromSize} ? ${Math.min(scale, DISPLAY_TYPE.maxScale)} : ${scale};
         node.style.fontSize = parseFloat(size) * by + 'px';
         node.style.lineHeight = parseFloat(line) * by + 'px';
       }

@@ -4,7 +4,7 @@ import { decodeRows, FORMAT, type Table } from '@/lib/data/pages';
 import { TOOLS, type SavedRecord } from '@/lib/data/records';
 import { timestamp } from '@/lib/data/schemas/fields';
 import type { PutterCalibration } from '@/lib/data/schemas/putter-calibration';
-import { readSettings } from '@/lib/data/schemas/settings';
+import { settingsFromRow } from '@/lib/data/schemas/settings';
 import { TABLES } from '@/lib/data/tables';
 import type { Club } from '@/lib/golf/bag';
 import { LIMITS } from '@/lib/golf/ranges';
@@ -48,7 +48,7 @@ export function parseBackup(text: string): Backup {
   const clubsById = new Map(rowsOf(TABLES.clubs).map((club) => [club.id, club]));
   const clubs = [...clubsById.values()].slice(0, LIMITS.clubs);
 
-  const badSettings = readSettings(settings).unreadable;
+  const badSettings = settingsFromRow(settings).unreadable;
   const rowsFound = sum(Object.values(tables).map((rows) => rows.length));
   const rowsKept = records.length + clubs.length + [settings, putter].filter(Boolean).length;
   return {

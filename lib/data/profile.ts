@@ -7,8 +7,8 @@ import type { Units } from '@/lib/golf/units';
 import type { PutterCalibration } from './schemas/putter-calibration';
 import {
   FIRST_RUN_SETTINGS,
-  readSettings,
   SETTINGS_ID,
+  settingsFromRow,
   type Preferences,
 } from './schemas/settings';
 import { storage } from './storage';
@@ -44,7 +44,7 @@ export async function loadProfile(): Promise<void> {
     storage.load(TABLES.putter),
     storage.load(TABLES.clubs),
   ]);
-  const { settings, unreadable } = readSettings(stored.rows[0]);
+  const { settings, unreadable } = settingsFromRow(stored.rows[0]);
   useProfile.setState({
     settings,
     putter: putter.rows[0] ?? null,
@@ -62,7 +62,7 @@ export async function changeSettings(change: SettingsChange): Promise<void> {
   const [row] = await storage.rewrite(TABLES.settings, SETTINGS_ID, ([stored]) => [
     { id: SETTINGS_ID, ...FIRST_RUN_SETTINGS, ...stored, ...change },
   ]);
-  useProfile.setState({ settings: readSettings(row).settings });
+  useProfile.setState({ settings: settingsFromRow(row).settings });
 }
 
 export async function savePutter(reference: PutterReference): Promise<void> {

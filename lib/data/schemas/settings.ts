@@ -44,7 +44,7 @@ export const FIRST_RUN_SETTINGS: Preferences = {
 
 export const SETTINGS_ID = 'settings';
 
-/** The one row is checked a setting at a time, in `readSettings`. */
+/** The one row is checked a setting at a time, in `settingsFromRow`. */
 export const SETTINGS: Table<Record<string, unknown> & { id: string }> = {
   name: 'settings',
   schema: v.looseObject({ id }),
@@ -52,7 +52,7 @@ export const SETTINGS: Table<Record<string, unknown> & { id: string }> = {
 };
 
 /** A setting that is missing or bad falls back alone. */
-export function readSettings(row: Record<string, unknown> = {}): {
+export function settingsFromRow(row: Record<string, unknown> = {}): {
   settings: Preferences;
   unreadable: SettingName[];
 } {
