@@ -33,5 +33,5 @@ export function summarizeRecord(
 }
 
 export function savedOn({ createdAt }: SavedRecord): string {
-  return format(createdAt, 'MMM d, yyyy, h:mm a');
+  return format(createdAt, 'MMM d, yyyy, h:mm\u00A0a');
 }
