@@ -38,7 +38,8 @@ test('a held stepper repeats until it is let go', async () => {
   const wait = async (ticks) => {
     for (let i = 0; i < ticks; i++) await act(() => jest.advanceTimersByTime(70));
   };
-  await fireEvent(button('Increase Elevation'), 'longPress');
+  await fireEvent(button('Increase Elevation'), 'pressIn');
+  await act(() => jest.advanceTimersByTime(300));
   await wait(12);
   await fireEvent(button('Increase Elevation'), 'pressOut');
   await wait(3);

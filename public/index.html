@@ -23,6 +23,16 @@
       #root {
         display: flex;
       }
+      [data-press-target] {
+        cursor: pointer;
+        touch-action: manipulation;
+        user-select: none;
+        -webkit-user-select: none;
+      }
+      [data-press-target]:active {
+        opacity: 0.75;
+        scale: 0.97;
+      }
     </style>
   </head>
   <body>

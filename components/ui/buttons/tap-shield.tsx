@@ -1,6 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+
+import type { PressEvent } from './press-target-props';
 
 const DOUBLE_TAP_MS = 400;
 const SIZE = 72;
@@ -8,9 +10,7 @@ const SIZE = 72;
 const useShield = create<{ spot: { left: number; top: number } | null }>(() => ({ spot: null }));
 
 /** Covers the spot that was pressed, so that a double tap's second half presses nothing. */
-export function shieldSpot(press: GestureResponderEvent | undefined): void {
-  const { pageX, pageY } = press?.nativeEvent ?? {};
-  // A keyboard or a screen reader presses from no position.
+export function shieldSpot({ nativeEvent: { pageX, pageY } }: PressEvent): void {
   if (pageX && pageY)
     useShield.setState({ spot: { left: pageX - SIZE / 2, top: pageY - SIZE / 2 } });
 }

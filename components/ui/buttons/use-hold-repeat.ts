@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
-import type { PressableProps } from 'react-native';
+import { useEffect, useRef } from 'react';
 
 import { useStableCallback } from '@/lib/use-stable-callback';
+
+import type { PressTargetProps } from './press-target-props';
 
 const REPEAT_AFTER_MS = 300;
 const REPEAT_MS = 70;
@@ -9,24 +10,25 @@ const REPEAT_MS = 70;
 /** Press handlers that act once on a tap, and again and again while held. */
 export function useHoldRepeat(
   onAct: (repeats: number) => void,
-): Pick<PressableProps, 'delayLongPress' | 'onPress' | 'onLongPress' | 'onPressOut'> {
-  const [isHeld, setHeld] = useState(false);
+): Pick<PressTargetProps, 'onPress' | 'onPressIn' | 'onPressOut'> {
   const act = useStableCallback(onAct);
+  const hold = useRef<{ repeats: number; timer?: ReturnType<typeof setTimeout> }>({ repeats: 0 });
 
-  useEffect(() => {
-    if (!isHeld) return;
-    let repeats = 0;
-    const timer = setInterval(() => act((repeats += 1)), REPEAT_MS);
-    return () => clearInterval(timer);
-  }, [isHeld, act]);
+  function onPressIn(): void {
+    const repeat = (): void => {
+      act(hold.current.repeats);
+      hold.current = { repeats: hold.current.repeats + 1, timer: setTimeout(repeat, REPEAT_MS) };
+    };
+    clearTimeout(hold.current.timer);
+    hold.current = { repeats: 0, timer: setTimeout(repeat, REPEAT_AFTER_MS) };
+  }
+  function onPress(): void {
+    // The end of a hold is not one more tap.
+    if (hold.current.repeats === 0) act(0);
+    hold.current.repeats = 0;
+  }
+  const onPressOut = useStableCallback(() => clearTimeout(hold.current.timer));
+  useEffect(() => onPressOut, [onPressOut]);
 
-  return {
-    delayLongPress: REPEAT_AFTER_MS,
-    onPress: () => act(0),
-    onLongPress: () => {
-      act(0);
-      setHeld(true);
-    },
-    onPressOut: () => setHeld(false),
-  };
+  return { onPress, onPressIn, onPressOut };
 }

@@ -17,8 +17,8 @@ import { useStripScroll } from './use-strip-scroll';
 
 /** A strip scrolls in notches of half a tile, and holds its chosen tile this many from the left. */
 const LEAD_NOTCHES = 4;
-/** Tiles are drawn this far either side of the middle: about a screen beyond each edge. */
-const DRAWN_TILES = 10;
+/** Tiles are drawn this far either side of the middle: a stride or so beyond each edge. */
+const DRAWN_TILES = 8;
 
 /** A strip of values to tap or slide, beside a number that can be typed. */
 export function NumberStrip(props: NumberRowProps): ReactElement {

@@ -9,7 +9,8 @@ import { useOnStopSliding } from './stop-sliding';
 
 /** With no scrolling for this long after the finger lifts, a fling is over. */
 const REST_MS = 150;
-const STRIDE_STOPS = 4;
+/** How far a strip scrolls before it draws more of itself. */
+const STRIDE = 120;
 const LET_GO = { touch: false, drag: false, fling: false };
 
 interface SlideOptions {
@@ -26,8 +27,6 @@ interface Slide {
   handlers: ScrollViewProps;
   /** A stop near the middle. It moves in strides, so that scrolling seldom causes a render. */
   nearMiddle: number;
-  /** Ends a slide, so that a tap or typing is not overruled by it. */
-  release: () => void;
 }
 
 /** Makes a horizontal ScrollView choose as it is slid, and follow choices made any other way. */
@@ -45,7 +44,7 @@ export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide 
     if (isSliding || chosen === null || !isLaidOut.current) return;
     // Android never reports the end of a canceled drag, and this scroll must not pass for one.
     Object.assign(grip.current, LET_GO);
-    // Scrolling forces a layout, so it waits for the frame and lets the answer go first.
+    // Scrolling forces a layout, so it shares the one that the frame needs anyway.
     const frame = requestAnimationFrame(() =>
       scroller.current?.scrollTo({ x: chosen * pitch, animated }),
     );
@@ -86,7 +85,7 @@ export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide 
       const stop = Math.round(nativeEvent.contentOffset.x / pitch);
       const { touch, drag, fling, lastStop } = grip.current;
       grip.current.lastStop = stop;
-      if (Math.abs(stop - nearMiddle) >= STRIDE_STOPS) setNearMiddle(stop);
+      if (Math.abs(stop - nearMiddle) * pitch >= STRIDE) setNearMiddle(stop);
       if (!touch && !drag && !fling) return;
 
       grip.current.fling = true;
@@ -96,5 +95,5 @@ export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide 
     },
   };
 
-  return { scroller, handlers, nearMiddle, release };
+  return { scroller, handlers, nearMiddle };
 }

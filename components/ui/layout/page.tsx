@@ -12,7 +12,7 @@ import { Row } from './row';
 import { useViewport } from './use-viewport';
 
 /** The header, the actions and the tab bar, for the frame before the body is measured. */
-const CHROME_HEIGHT = 184;
+const CHROME_HEIGHT = 181;
 
 const BodyHeight = createContext(0);
 
