@@ -12,7 +12,8 @@ import { ChoiceStrip } from '@/components/ui/buttons/choice-strip';
 import { useGoBack } from '@/components/ui/hooks/use-navigate';
 import { Page } from '@/components/ui/layout/page';
 import { colors, space } from '@/constants/theme';
-import { loadRecords, useRecords } from '@/lib/data/record-store';
+import { loadHistory } from '@/lib/data/app-data';
+import { useRecords } from '@/lib/data/record-store';
 import { TOOLS, type Tool } from '@/lib/data/records';
 import { closeUneditedRecords } from '@/lib/shot/requests';
 import { TOOL_NAMES } from '@/lib/words/record-words';
@@ -41,7 +42,7 @@ function HistoryPage(
   useEffect(() => {
     closeUneditedRecords();
     const records = useRecords.getState();
-    if (!records.isLoaded || Object.values(records.unreadable).some(Boolean)) void loadRecords();
+    if (!records.isLoaded || Object.values(records.unreadable).some(Boolean)) void loadHistory();
   }, []);
 
   return (

@@ -56,7 +56,7 @@ test('a slow caddy fails at 20 s, and Retry reuses the record', async ({ golfer,
   expect(await golfer.storedRows('aiConsults')).toMatchObject([{ status: 'answered' }]);
 });
 
-test('a question left pending by a killed app is failed at launch', async ({ golfer, page }) => {
+test('a question left pending by a killed app is failed in History', async ({ golfer, page }) => {
   await page.route('**/caddy', () => {});
   await golfer.open('AI Caddy');
   await golfer.askFirstTime();
@@ -66,6 +66,7 @@ test('a question left pending by a killed app is failed at launch', async ({ gol
   await golfer.relaunch();
   await writeStore(page, pending);
   await golfer.relaunch();
+  await golfer.open('History');
   await expect
     .poll(() => golfer.storedRows('aiConsults'))
     .toMatchObject([{ status: 'failed', errorCode: 'interrupted' }]);

@@ -1,9 +1,8 @@
 import { shallow } from 'zustand/shallow';
 
-import { reloadData } from '@/lib/data/app-data';
-import { failInterruptedConsults } from '@/lib/data/consults';
+import { loadHistory } from '@/lib/data/app-data';
 import { pageKey } from '@/lib/data/pages';
-import { changeSettings, useProfile } from '@/lib/data/profile';
+import { changeSettings, loadProfile, useProfile } from '@/lib/data/profile';
 import type { SavedRecord } from '@/lib/data/records';
 import { FIRST_RUN_SETTINGS } from '@/lib/data/schemas/settings';
 import { storage } from '@/lib/data/storage';
@@ -34,9 +33,9 @@ export async function restoreBackup(backup: Backup, options: RestoreOptions): Pr
     await addRecords(backup.records, options.onProgress);
     if (options.replacesProfile) await replaceProfile(backup);
   } finally {
-    // No reply is coming to this phone for a question that was waiting when the backup was made.
-    await failInterruptedConsults();
-    await reloadData();
+    await loadProfile();
+    // This also fails any question that was still waiting when the backup was made.
+    await loadHistory();
   }
 }
 

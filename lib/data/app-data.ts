@@ -14,7 +14,11 @@ export async function openData(): Promise<void> {
   await loadProfile();
   onWriteElsewhere(() => void reloadData());
   onEraseElsewhere(() => void reloadData().then(countErase));
-  void failInterruptedConsults();
+}
+
+export async function loadHistory(): Promise<void> {
+  await loadRecords();
+  await failInterruptedConsults();
 }
 
 export async function deleteAllData(): Promise<void> {

@@ -4,8 +4,8 @@ import { deviceStore } from '@/test-support/fake-store';
 import { freshInstall, killApp, storedRecords } from '@/test-support/fresh-data';
 import { sampleRecord } from '@/test-support/samples';
 
-import { deleteAllData } from './app-data';
-import { askCaddy, cancelAsk, failInterruptedConsults } from './consults';
+import { deleteAllData, loadHistory } from './app-data';
+import { askCaddy, cancelAsk } from './consults';
 import { deleteRecord, findRecord, saveRecord, updateRecord, useRecords } from './record-store';
 
 const DRAFT = { ...sampleRecord(3), ...NOT_ASKED, id: 'c' };
@@ -68,13 +68,13 @@ test.each([
   expect([...useRecords.getState().byId.values()]).toMatchObject(expected);
 });
 
-test('one left pending by a killed app is failed at launch, but not one in flight', async () => {
+test('one left pending by a killed app is failed in History, but not one in flight', async () => {
   await askSlowly();
-  await failInterruptedConsults();
+  await loadHistory();
   expect(await storedRecords()).toMatchObject([{ status: 'pending' }]);
 
   killApp();
-  await failInterruptedConsults();
+  await loadHistory();
   expect(await storedRecords()).toMatchObject([{ status: 'failed', errorCode: 'interrupted' }]);
 });
 

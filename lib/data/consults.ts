@@ -11,8 +11,6 @@ import {
 import { cacheRecord, changeRecord, findRecord, updateRecord, useRecords } from './record-store';
 import type { AiConsult } from './records';
 import { replyOf } from './schemas/ai-consult';
-import { storage } from './storage';
-import { TABLES } from './tables';
 
 const TIMEOUT_MS = 20_000;
 const ANSWERED = { status: 'answered', errorCode: null, errorMessage: null } as const;
@@ -65,10 +63,11 @@ export function cancelAsk(id: string): void {
   inFlight.get(id)?.(CANCELED);
 }
 
-/** Fails the consults that a killed app left pending. */
+/** Fails the loaded consults that a killed app left pending. */
 export async function failInterruptedConsults(): Promise<void> {
-  const { rows } = await storage.load(TABLES.caddy, '"pending"');
-  const abandoned = rows.filter(({ status, id }) => status === 'pending' && !inFlight.has(id));
+  const abandoned = [...useRecords.getState().byId.values()]
+    .filter((record) => record.kind === 'caddy')
+    .filter(({ status, id }) => status === 'pending' && !inFlight.has(id));
   await Promise.allSettled(
     abandoned.map(({ id, attemptId }) =>
       changeRecord('caddy', id, (stored) =>

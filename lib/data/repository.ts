@@ -41,8 +41,8 @@ export class Repository {
     private readonly lock: WriteLock,
   ) {}
 
-  /** Never rejects. With `containing`, only pages that hold that text are parsed. */
-  load<Row>(table: Table<Row>, containing = ''): Promise<Loaded<Row>> {
+  /** Never rejects. */
+  load<Row>(table: Table<Row>): Promise<Loaded<Row>> {
     return this.enqueue(async () => {
       const keys = await this.keysUnder(tablePrefix(table)).catch(() => null);
       if (!keys) return { rows: [], unreadable: 1 };
@@ -50,7 +50,7 @@ export class Repository {
       const pages = await Promise.all(
         keys.map((key) =>
           this.store.getItem(key).then(
-            (text) => decodePage(table, text?.includes(containing) ? text : null),
+            (text) => decodePage(table, text),
             () => null,
           ),
         ),
