@@ -6,13 +6,14 @@ import {
 import {
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
   type DocumentTitleOptions,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
 
+import { OUT_OF_REACH } from '@/components/ui/platform-props';
 import { Icon, type IconName } from '@/components/ui/text/icon';
 import { TOOL_ICONS } from '@/components/ui/text/tool-icons';
 import type { Routes } from '@/constants/routes';
@@ -29,6 +30,7 @@ import { HomeScreen } from './home-screen';
 import { LINKING } from './linking';
 import { PuttScreen } from './putt-screen';
 import { SettingsScreen } from './settings-screen';
+import { TabButton } from './tab-button';
 
 const IS_WEB = Platform.OS === 'web';
 const TAB_BAR_HEIGHT = 56;
@@ -49,9 +51,6 @@ const OFF_THE_BAR: BottomTabNavigationOptions = {
   tabBarButton: () => null,
   tabBarItemStyle: { display: 'none' },
 };
-
-// Phones have this on already. On the web it keeps the keyboard's focus out of hidden tabs.
-if (IS_WEB) enableScreens();
 
 const Tabs = createBottomTabNavigator<Routes>();
 
@@ -80,7 +79,9 @@ export function Navigator({ startsAtHome }: NavigatorProps): ReactElement {
             <BottomTabBar {...props} />
           </View>
         )}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
         screenOptions={{
+          tabBarButton: (props) => <TabButton {...props} />,
           headerShown: false,
           tabBarActiveTintColor: colors.pine,
           tabBarInactiveTintColor: colors.caption,
@@ -103,6 +104,14 @@ export function Navigator({ startsAtHome }: NavigatorProps): ReactElement {
   );
 }
 
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.scene} {...(!useIsFocused() && OUT_OF_REACH)}>
+      {children}
+    </View>
+  );
+}
+
 function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
     title,
@@ -116,5 +125,6 @@ function toolTab(tool: Tool): BottomTabNavigationOptions {
 }
 
 const styles = StyleSheet.create({
+  scene: { flex: 1 },
   label: { fontFamily: serif.medium, fontWeight: 'normal', fontSize: 11, lineHeight: 15 },
 });

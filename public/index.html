@@ -33,6 +33,9 @@
         opacity: 0.75;
         scale: 0.97;
       }
+      [data-out-of-reach] {
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

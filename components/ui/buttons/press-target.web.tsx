@@ -38,14 +38,18 @@ export function PressTarget(props: PressTargetProps): ReactElement {
   );
 }
 
-function noteTouch({ changedTouches }: TouchEvent): void {
-  const { pageX, pageY } = changedTouches.item(0);
-  touchedAt = { pageX, pageY };
+function noteTouch(event: TouchEvent): void {
+  touchedAt = positionOf(event);
+}
+
+function positionOf({ changedTouches }: TouchEvent): typeof touchedAt {
+  const { pageX = 0, pageY = 0 } = changedTouches[0] ?? {};
+  return { pageX, pageY };
 }
 
 /** A tap acts as the finger lifts, in place of the mouse events and the click that would follow. */
 function pressOnLift(event: TouchEvent, onPress: PressTargetProps['onPress']): void {
-  const { pageX, pageY } = event.changedTouches.item(0);
+  const { pageX, pageY } = positionOf(event);
   const hasMoved = Math.hypot(pageX - touchedAt.pageX, pageY - touchedAt.pageY) > TAP_SLOP;
   // A touch that scrolled, or stopped a fling, cannot be canceled.
   if (hasMoved || !event.cancelable) return;
