@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { caddyService } from '@/lib/caddy/service';
 import { standInCaddy } from '@/lib/caddy/stand-in';
@@ -159,4 +160,11 @@ test('Delete all data starts every form from the first launch’s settings', asy
   expect(field('Carry')).toHaveDisplayValue('5');
   await openTab('Putt');
   expect(screen.queryByLabelText(/^Side slope/)).toBeNull();
+});
+
+test('at large type the editing bar stacks its text over its button', async () => {
+  await launchWith(CHIP);
+  await tap('History', /^Chip ·/);
+  expect(Dimensions.get('window').fontScale).toBe(2);
+  expect(screen.getByTestId('shot-banner')).not.toHaveStyle({ flexDirection: 'row' });
 });

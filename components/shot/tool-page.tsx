@@ -17,7 +17,7 @@ export function ToolPage<T extends Tool, Values>(
   props: PageProps & ShotProps<T, Values>,
 ): ReactElement {
   const { shot, children, ...page } = props;
-  const { isReopened, record, setAside, resetCount, send } = shot;
+  const { isReopened, record, setAside, showsResult, resetCount, send } = shot;
   const scroller: Scroller = useRef(null);
   const backToHistory = useReturnTo('History');
 
@@ -27,7 +27,7 @@ export function ToolPage<T extends Tool, Values>(
 
   return (
     <Page {...page} scroller={scroller} onBack={isReopened ? backToHistory : undefined}>
-      {setAside && (
+      {setAside && (isReopened || !showsResult) && (
         <ShotBanner
           record={isReopened ? record : null}
           hasOwnShot={setAside.hasUnsavedEdits}

@@ -7,7 +7,7 @@ import type { ToolForm } from '@/lib/forms/tool-form';
 export type ShotRequest =
   | { type: 'open'; recordId: string }
   | { type: 'handOver'; patch: object }
-  | { type: 'close' | 'closeUnedited' | 'erased' };
+  | { type: 'close' | 'erased'; keepsEdits?: boolean };
 
 /** What other screens have asked of each tool. A tool takes its requests once it is mounted. */
 export const useShotRequests = create<Partial<Record<Tool, ShotRequest[]>>>(() => ({}));
@@ -32,7 +32,7 @@ export function closeRecord(tool: Tool): void {
 }
 
 export function closeUneditedRecords(): void {
-  TOOLS.forEach((tool) => request(tool, { type: 'closeUnedited' }));
+  TOOLS.forEach((tool) => request(tool, { type: 'close', keepsEdits: true }));
 }
 
 function request(tool: Tool, next: ShotRequest): void {

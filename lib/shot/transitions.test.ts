@@ -50,3 +50,13 @@ test('edits to a record that is then deleted stay, as a shot that is not saved',
     setAside: halfEntered,
   });
 });
+
+test('a hand-over adds to a half-entered shot, but not to one whose result is showing', () => {
+  const inRough = play(newShot(BLANK), [{ type: 'edit', patch: { lie: 'rough' } }]);
+  const handOver = { type: 'handOver', patch: { yards: 5 } };
+  expect(play(inRough, [handOver]).values).toEqual({ yards: 5, lie: 'rough' });
+
+  const next = play(inRough, [{ type: 'show', showsResult: true }, handOver]);
+  expect(next.values).toEqual({ yards: 5 });
+  expect(play(next, [{ type: 'restore' }]).values).toEqual(inRough.values);
+});

@@ -19,7 +19,7 @@ export type ShotEvent<Values> =
   | { type: 'saved'; recordId: string; values: Values }
   | { type: 'open'; recordId: string; values: Values }
   | { type: 'handOver'; patch: Partial<Values> }
-  | { type: 'next' | 'restore' | 'close' | 'closeUnedited' | 'deleted' | 'erased' };
+  | { type: 'next' | 'restore' | 'close' | 'deleted' | 'erased' };
 
 export function newShot<Values>(values: Values): ShotState<Values> {
   return {
@@ -62,8 +62,14 @@ export function transition<Values>(
       return { ...newShot(values), recordId, isReopened: true, showsResult: true, setAside: own };
     }
     case 'handOver': {
-      const values = { ...(halfEntered?.values ?? blank), ...event.patch };
-      return { ...newShot(values), hasUnsavedEdits: own.hasUnsavedEdits, setAside: halfEntered };
+      // A shot whose result has been seen is played. Its lie must not pass to the next one.
+      const base = halfEntered && !halfEntered.showsResult ? halfEntered : newShot(blank);
+      return {
+        ...base,
+        values: { ...base.values, ...event.patch },
+        recordId: null,
+        setAside: halfEntered,
+      };
     }
     case 'next':
       return (shot.isReopened && halfEntered) || newShot(blank);
@@ -71,8 +77,6 @@ export function transition<Values>(
       return restored;
     case 'close':
       return shot.isReopened ? { ...own, showsResult: false } : shot;
-    case 'closeUnedited':
-      return shot.hasUnsavedEdits ? shot : own;
     case 'deleted':
       if (shot.isReopened && !shot.hasUnsavedEdits) return own;
       return { ...shot, recordId: null, isReopened: false };

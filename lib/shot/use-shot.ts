@@ -73,7 +73,7 @@ export function useShot<T extends Tool, Values>(form: ToolForm<T, Values>): Open
     } else if (request.type === 'handOver') {
       const own = shot.isReopened ? shot.setAside : shot;
       send({ ...request, patch: { ...(own && form.carriedOver?.(own.values)), ...request.patch } });
-    } else send(request);
+    } else if (!(request.keepsEdits && resolved.isChanged)) send(request);
   });
   const requests = useShotRequests((all) => all[tool]);
   useLayoutEffect(() => {
