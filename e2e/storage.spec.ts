@@ -62,6 +62,19 @@ test('a format 1 localStorage moves across whole, and only once', async ({ golfe
   expect(await readLocalStorage(page)).toEqual({ other: 'kept' });
 });
 
+test('what a version 1.0 tab saves after the move is added to it', async ({ golfer, page }) => {
+  await fillLocalStorage(page);
+  await golfer.relaunch();
+  const key = 'golf-caddy/chipPlans/44';
+  const [chip] = JSON.parse(format1[key]).rows;
+  const late = { ...chip, id: 'late', updatedAt: '2099-01-01T00:00:00.000Z' };
+  await page.evaluate((pages) => void Object.assign(localStorage, pages), {
+    [key]: JSON.stringify({ format: 1, rows: [late] }),
+  });
+  await golfer.relaunch();
+  expect(await golfer.storedRows('chipPlans')).toEqual([chip, late]);
+});
+
 test('a move that is interrupted loses nothing, and is made at the next launch', async ({
   golfer,
   page,

@@ -1,7 +1,19 @@
-import { createStore, del, delMany, get, keys, set, setMany, type UseStore } from 'idb-keyval';
+import {
+  createStore,
+  del,
+  delMany,
+  get,
+  keys,
+  set,
+  setMany,
+  update,
+  type UseStore,
+} from 'idb-keyval';
 
-import { KEY_PREFIX } from './pages';
-import type { KeyValueStore } from './repository';
+import { decodePage, encodePage, KEY_PREFIX, tablePrefix, type Table } from './pages';
+import { TOOLS, type SavedRecord } from './records';
+import { withRow, type KeyValueStore } from './repository';
+import { TABLES } from './tables';
 
 /** Outside the app's prefix, so that it outlasts Delete all data. */
 const MOVED_KEY = 'moved-from-local-storage';
@@ -37,7 +49,27 @@ async function moveFromLocalStorage(): Promise<void> {
   const old = Object.entries(localStorage).filter(([key]) => key.startsWith(KEY_PREFIX));
   if (old.length === 0) return;
   await navigator.locks.request(MOVED_KEY, async () => {
-    if (!(await get(MOVED_KEY, database))) await setMany([...old, [MOVED_KEY, 'yes']], database);
+    const movedAt = await get<string>(MOVED_KEY, database);
+    if (!movedAt) return setMany([...old, [MOVED_KEY, new Date().toISOString()]], database);
+    for (const [key, text] of old) await addRecordsSince(movedAt, key, text);
   });
   for (const [key] of old) localStorage.removeItem(key);
+}
+
+/** A tab of version 1.0 that was left open goes on saving to localStorage after the move. */
+async function addRecordsSince(movedAt: string, key: string, text: string): Promise<void> {
+  const tool = TOOLS.find((each) => key.startsWith(tablePrefix(TABLES[each])));
+  if (!tool) return;
+  const table: Table<SavedRecord> = TABLES[tool];
+  const late = decodePage(table, text)?.rows.filter(({ updatedAt }) => updatedAt > movedAt) ?? [];
+  if (late.length === 0) return;
+
+  await update(
+    key,
+    (stored?: string) => {
+      const page = decodePage(table, stored ?? null);
+      return page ? encodePage({ ...page, rows: late.reduce(withRow, page.rows) }) : (stored ?? '');
+    },
+    database,
+  );
 }
