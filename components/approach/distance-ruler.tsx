@@ -30,7 +30,7 @@ export function DistanceRuler(props: NumberFieldProps & { onFocus: () => void })
   const setTo = useStableCallback((picked: number) =>
     onChange(fromShown(picked, range, units), 'thumb'),
   );
-  const { scroller, handlers, nearMiddle } = useStripScroll({
+  const { scroller, scrollProps, nearMiddle } = useStripScroll({
     pitch: RULER.pitch,
     chosen: shown,
     onSlide: setTo,
@@ -55,14 +55,9 @@ export function DistanceRuler(props: NumberFieldProps & { onFocus: () => void })
         <View style={[styles.tape, { width: tapeWidth }]}>
           <ScrollView
             ref={scroller}
-            horizontal
-            tabIndex={0}
-            role="radiogroup"
             aria-label={name}
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ width: tapeWidth + last * RULER.pitch, height }}
-            {...handlers}
+            {...scrollProps}
           >
             <RulerMarks
               chosen={shown !== null && shown % RULER.markEvery === 0 ? shown : null}

@@ -17,8 +17,8 @@ import { useStripScroll } from './use-strip-scroll';
 
 /** A strip scrolls in notches of half a tile, and holds its chosen tile this many from the left. */
 const LEAD_NOTCHES = 4;
-/** Tiles are drawn this far either side of the middle: a stride or so beyond each edge. */
-const DRAWN_TILES = 8;
+/** Tiles are drawn this far either side of the middle: about a screen beyond each edge. */
+const DRAWN_TILES = 10;
 
 /** A strip of values to tap or slide, beside a number that can be typed. */
 export function NumberStrip(props: NumberRowProps): ReactElement {
@@ -38,7 +38,7 @@ export function NumberStrip(props: NumberRowProps): ReactElement {
   const indexAt = (stop: number): number =>
     clamp(Math.min(stop, Math.floor((stop + quickTiles) / 2)), 0, values.length - 1);
 
-  const { scroller, handlers, nearMiddle } = useStripScroll({
+  const { scroller, scrollProps, nearMiddle } = useStripScroll({
     pitch: notch,
     chosen: isValid(value) ? notchOf(nearestIndex(values, value)) : null,
     onSlide(stop) {
@@ -53,19 +53,14 @@ export function NumberStrip(props: NumberRowProps): ReactElement {
     <NumberRow {...props}>
       <ScrollView
         ref={scroller}
-        horizontal
-        tabIndex={0}
-        role="radiogroup"
         aria-label={name}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
         decelerationRate="fast"
         style={styles.strip}
         contentContainerStyle={{
           width: stripWidth + notch * notchOf(values.length - 1),
           height: tileWidth,
         }}
-        {...handlers}
+        {...scrollProps}
       >
         {values.map(
           (each, index) =>

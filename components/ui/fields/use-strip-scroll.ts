@@ -24,7 +24,7 @@ interface SlideOptions {
 
 interface Slide {
   scroller: Scroller;
-  handlers: ScrollViewProps;
+  scrollProps: ScrollViewProps;
   /** A stop near the middle. It moves in strides, so that scrolling seldom causes a render. */
   nearMiddle: number;
 }
@@ -70,7 +70,12 @@ export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide 
     awaitRest();
   }
 
-  const handlers: ScrollViewProps = {
+  const scrollProps: ScrollViewProps = {
+    horizontal: true,
+    tabIndex: 0,
+    role: 'radiogroup',
+    showsHorizontalScrollIndicator: false,
+    keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 16,
     onLayout() {
       isLaidOut.current = true;
@@ -95,5 +100,5 @@ export function useStripScroll({ pitch, chosen, onSlide }: SlideOptions): Slide 
     },
   };
 
-  return { scroller, handlers, nearMiddle };
+  return { scroller, scrollProps, nearMiddle };
 }
