@@ -31,6 +31,7 @@ for (const { tool, table, field } of CALCULATORS) {
         await golfer.open('History');
         await golfer.rows.tap();
         if (tool === 'Putt') await golfer.tap('Adjust');
+        if (tool === 'AI Caddy') await golfer.tap('Edit shot');
       };
 
       await golfer.useUnits(units);
@@ -89,7 +90,7 @@ test('two tabs keep each other’s saves, and see them', async ({ golfer, contex
   await other.launch(appUrl);
   for (const each of [golfer, other]) await each.open('Calibration');
   await golfer.addClub('First', 100);
-  await other.addClub('Second', 110);
+  await other.addClub('Second', 90);
   await expect(golfer.button('Delete Second')).toBeVisible();
   expect(await golfer.storedRows('clubYardages')).toMatchObject([
     { name: 'First' },

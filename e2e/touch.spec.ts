@@ -73,3 +73,47 @@ test('the toast covers neither the title nor a button', async ({ golfer, page })
   expect(toast.y).toBeGreaterThan(200);
   expect(toast.y + toast.height).toBeLessThan((await golfer.button('Saved').boundingBox()).y);
 });
+
+test('a held stepper repeats, and letting go is not one more tap', async ({ golfer, page }) => {
+  await golfer.open('Chip');
+  const session = await page.context().newCDPSession(page);
+  const touchPoints = [await centerOf(golfer.button('Increase Carry'))];
+  await page.clock.pauseAt(Date.now() + 5000);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  for (const [ms, carry] of [
+    [310, '6'],
+    [70, '7'],
+    [70, '8'],
+  ] as const) {
+    await page.clock.runFor(ms);
+    await expect(golfer.field('Carry')).toHaveValue(carry);
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await page.clock.runFor(1000);
+  await expect(golfer.field('Carry')).toHaveValue('8');
+});
+
+test('a finger that slides off a button presses nothing, and a mouse presses once', async ({
+  golfer,
+}) => {
+  await golfer.open('Chip');
+  await golfer.button('Increase Carry').click();
+  await golfer.slide(await centerOf(golfer.button('Next chip')), { x: 0, y: -80 });
+  await expect(golfer.field('Carry')).toHaveValue('6');
+});
+
+test('the first frame after a touch holds every new figure', async ({ golfer, page }) => {
+  await golfer.open('Putt');
+  await golfer.choose('Read', 'By slope');
+  await golfer.choose('Side slope', '2%');
+  await golfer.tap('Add segment');
+  await page.evaluate(`
+    window.figures = () => [...document.querySelectorAll('[data-testid=answer], [data-testid^=figure]')].map((node) => node.textContent).join();
+    addEventListener('touchend', () => requestAnimationFrame(() => (window.firstFrame = figures())), { once: true });`);
+  const before = await page.evaluate('figures()');
+
+  await golfer.choose('Steps', '6');
+  await page.waitForTimeout(500);
+  expect(await page.evaluate('firstFrame')).toBe(await page.evaluate('figures()'));
+  expect(await page.evaluate('firstFrame')).not.toBe(before);
+});

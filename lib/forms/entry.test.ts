@@ -67,6 +67,8 @@ test.each([
 });
 
 test.each([
+  ['6 steps', 'steps', 6],
+  ['6½ paces', 'steps', 6.5],
   ['30 ft', 'elevationYd', 10],
   ['-30 feet', 'elevationYd', -10],
   ['91.44 m', 'pinYd', 100],
