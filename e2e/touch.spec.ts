@@ -117,3 +117,21 @@ test('the first frame after a touch holds every new figure', async ({ golfer, pa
   expect(await page.evaluate('firstFrame')).toBe(await page.evaluate('figures()'));
   expect(await page.evaluate('firstFrame')).not.toBe(before);
 });
+
+test('a button shows that it is pressed', async ({ golfer, page }) => {
+  const session = await page.context().newCDPSession(page);
+  const touchPoints = [await centerOf(golfer.button('History'))];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await expect(golfer.button('History')).toHaveCSS('opacity', '0.75');
+});
+
+test('a strip that changed out of sight comes back with its choice in view', async ({ golfer }) => {
+  await golfer.open('Putt');
+  await golfer.type({ Steps: 30 });
+  await expect(golfer.option('Steps', '30')).toBeInViewport({ ratio: 1 });
+  await golfer.open('Settings');
+  await golfer.tap('Delete all data');
+  await golfer.finishSheet('Delete');
+  await golfer.open('Putt');
+  await expect(golfer.option('Steps', '5')).toBeInViewport({ ratio: 1 });
+});

@@ -29,12 +29,16 @@
         user-select: none;
         -webkit-user-select: none;
       }
-      [data-press-target]:active {
+      [data-press-target][data-pressed] {
         opacity: 0.75;
         scale: 0.97;
       }
       [data-out-of-reach] {
         content-visibility: hidden;
+      }
+      /* A sheet's scrolling area takes the focus as it opens, by touch too. */
+      [aria-modal] div:not([role]) {
+        outline: none;
       }
     </style>
   </head>

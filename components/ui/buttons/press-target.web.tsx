@@ -10,11 +10,16 @@ const TAP_SLOP = 10;
 let touchedAt = { pageX: 0, pageY: 0 };
 
 /**
- * The web's Pressable renders again for each hover, focus, press and release, which together cost
- * half as much as the answer does. Here the browser draws the press, with no render at all.
+ * The web's Pressable renders again for each hover, focus, press and release, and the answer waits
+ * behind them. Here the browser draws the press, with no render at all.
  */
 export function PressTarget(props: PressTargetProps): ReactElement {
   const { disabled, onPress, onPressIn, onPressOut, ...view } = props;
+  function setPressed(event: SyntheticEvent): void {
+    const isPressed = event.type === 'pointerdown';
+    event.currentTarget.toggleAttribute('data-pressed', isPressed);
+    (isPressed ? onPressIn : onPressOut)?.();
+  }
   // A View takes these on the web, though React Native's types do not say so.
   const handlers: object = {
     dataSet: DATA_SET,
@@ -24,9 +29,9 @@ export function PressTarget(props: PressTargetProps): ReactElement {
     onKeyDown: clickByKey,
     onMouseDown: prevent,
     onContextMenu: prevent,
-    onPointerDown: onPressIn,
-    onPointerUp: onPressOut,
-    onPointerLeave: onPressOut,
+    onPointerDown: setPressed,
+    onPointerUp: setPressed,
+    onPointerLeave: setPressed,
   };
   return (
     <View
