@@ -17,7 +17,7 @@ const PHONES = [
   { width: 320, height: 568, typeScale: 1 },
   { width: 320, height: 568, typeScale: 2 },
 ];
-const IN_THE_README = ['putt', 'putt-read', 'approach-uphill', 'caddy-form', 'caddy-answer'];
+const IN_THE_README = ['putt', 'level', 'putt-measured-read', 'approach-uphill', 'caddy-answer'];
 /** `npm run screenshots -- putt` takes one tour, on a phone that is already calibrated. */
 const ONLY = TOURS[process.argv[2] ?? ''];
 const GLIDE_AND_SCROLL_MS = 600;
