@@ -33,7 +33,10 @@ function publishNewVersion(web: string) {
   appendFileSync(web + renamed, '\nwindow.isNewVersion = true;');
   for (const file of [`${web}/index.html`, `${web}/sw.js`]) {
     const text = readFileSync(file, 'utf8');
-    writeFileSync(file, text.replace(basename(bundle), basename(renamed)).replaceAll('revision:"', 'revision:"new'));
+    writeFileSync(
+      file,
+      text.replace(basename(bundle), basename(renamed)).replaceAll('revision:"', 'revision:"new'),
+    );
     for (const compressed of ['.br', '.gz']) rmSync(file + compressed);
   }
 }

@@ -50,7 +50,3 @@ export function questionOf(source: Question): Question {
   const { lie, terrain, windMph, windDir, elevationYd, pinPosition, distanceYd, notes } = source;
   return { lie, terrain, windMph, windDir, elevationYd, pinPosition, distanceYd, notes };
 }
-
-export function isSameQuestion(a: Question, b: Question): boolean {
-  return JSON.stringify(questionOf(a)) === JSON.stringify(questionOf(b));
-}

@@ -28,7 +28,7 @@ export async function deleteAllData(): Promise<void> {
   announceErase();
 }
 
-export async function reloadData(): Promise<void> {
+async function reloadData(): Promise<void> {
   await loadProfile();
   const { isLoaded, byId } = useRecords.getState();
   if (isLoaded || byId.size > 0) await loadRecords();

@@ -59,7 +59,7 @@ export function isTooSteep({ slopePct, sideSlopePct }: Slope): boolean {
   );
 }
 
-export function isLyingFlat(gravity: Gravity): boolean {
+function isLyingFlat(gravity: Gravity): boolean {
   return gravity.z > 0 && gradeOf(slopeFromGravity(gravity)) < HELD_FROM_PCT;
 }
 

@@ -8,7 +8,7 @@ import { UNIT_SYSTEMS } from '@/lib/golf/units';
 
 import { figure, id, timestamp } from './fields';
 
-export const settingsSchema = v.object({
+const settingsSchema = v.object({
   handedness: v.picklist(HANDS),
   defaultStimp: numberIn(RANGES.stimp),
   units: v.picklist(UNIT_SYSTEMS),
