@@ -4,6 +4,7 @@ import format1 from '@/lib/data/fixtures/format-1.json';
 
 import { expect, test } from './fixtures';
 import { Golfer } from './golfer';
+import { writeStore } from './store';
 
 const fillLocalStorage = (page: Page) =>
   page.evaluate((pages) => void Object.assign(localStorage, pages, { other: 'kept' }), format1);
@@ -73,6 +74,15 @@ test('what a version 1.0 tab saves after the move is added to it', async ({ golf
   });
   await golfer.relaunch();
   expect(await golfer.storedRows('chipPlans')).toEqual([chip, late]);
+
+  // A killed browser brings the old page back, after the record has been edited here.
+  const edited = { ...late, note: 'Edited since', updatedAt: '2099-02-01T00:00:00.000Z' };
+  await writeStore(page, { [key]: JSON.stringify({ format: 2, rows: [chip, edited] }) });
+  await page.evaluate((pages) => void Object.assign(localStorage, pages), {
+    [key]: JSON.stringify({ format: 1, rows: [late] }),
+  });
+  await golfer.relaunch();
+  expect(await golfer.storedRows('chipPlans')).toEqual([chip, edited]);
 });
 
 test('a move that is interrupted loses nothing, and is made at the next launch', async ({

@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
 import { loadHistory } from '@/lib/data/app-data';
+import { withLaterEdits } from '@/lib/data/later-edits';
 import { pageKey } from '@/lib/data/pages';
 import { changeSettings, loadProfile, useProfile } from '@/lib/data/profile';
 import type { SavedRecord } from '@/lib/data/records';
@@ -63,16 +64,6 @@ function groupByPage(records: readonly SavedRecord[]): PageOfRecords[] {
     else pages.set(key, [record]);
   }
   return [...pages.values()];
-}
-
-function withLaterEdits(stored: SavedRecord[], restored: SavedRecord[]): SavedRecord[] {
-  const byId = new Map(stored.map((record) => [record.id, record]));
-  for (const record of restored) {
-    const rival = byId.get(record.id);
-    const isLater = !rival || Date.parse(record.updatedAt) > Date.parse(rival.updatedAt);
-    if (isLater) byId.set(record.id, record);
-  }
-  return [...byId.values()];
 }
 
 /** A file with no putter, or no clubs, leaves this phone's alone. */

@@ -10,9 +10,10 @@ import {
   type UseStore,
 } from 'idb-keyval';
 
+import { withLaterEdits } from './later-edits';
 import { decodePage, encodePage, KEY_PREFIX, tablePrefix, type Table } from './pages';
 import { TOOLS, type SavedRecord } from './records';
-import { withRow, type KeyValueStore } from './repository';
+import type { KeyValueStore } from './repository';
 import { TABLES } from './tables';
 
 /** Outside the app's prefix, so that it outlasts Delete all data. */
@@ -68,7 +69,7 @@ async function addRecordsSince(movedAt: string, key: string, text: string): Prom
     key,
     (stored?: string) => {
       const page = decodePage(table, stored ?? null);
-      return page ? encodePage({ ...page, rows: late.reduce(withRow, page.rows) }) : (stored ?? '');
+      return page ? encodePage({ ...page, rows: withLaterEdits(page.rows, late) }) : (stored ?? '');
     },
     database,
   );
