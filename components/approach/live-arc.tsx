@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/text/app-text';
 import { colors, space } from '@/constants/theme';
 import { useUnits } from '@/lib/data/profile';
 import { sketchApproach, type DrawnApproach } from '@/lib/drawing/approach-sketch';
-import { amount } from '@/lib/format/amounts';
+import { yardsIn } from '@/lib/format/amounts';
 import { actualFlight, type GreenDistances } from '@/lib/golf/approach';
 import { describeArc } from '@/lib/words/approach-words';
 
@@ -30,7 +30,7 @@ export function LiveArc({ plan, height, isBare, onMovePin }: LiveArcProps): Reac
   const { gesture, isHeld, spanYd } = useFlagDrag(plan, width, onMovePin);
   const sketch = sketchApproach(plan, { width, height }, spanYd);
 
-  const yards = (value: number): string => amount(value, 'yards', units);
+  const yards = yardsIn(units);
   const { carryYd, rollYd } = actualFlight(plan);
 
   return (

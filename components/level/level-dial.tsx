@@ -4,9 +4,8 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
 import { fallArrow } from '@/lib/drawing/fall-arrow';
-import { gradeOf } from '@/lib/golf/level';
 import type { LevelSession } from '@/lib/golf/level-session';
-import type { Slope } from '@/lib/golf/plane-roll';
+import { gradeOf, type Slope } from '@/lib/golf/plane-roll';
 import { clamp } from '@/lib/golf/rounding';
 
 /** The dial is drawn 200 across, around the origin. */

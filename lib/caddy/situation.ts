@@ -1,4 +1,4 @@
-import { amount } from '@/lib/format/amounts';
+import { yardsIn } from '@/lib/format/amounts';
 import { FULL_SWING_PCT } from '@/lib/golf/approach';
 import { aimOffFor, type BagClub } from '@/lib/golf/club-choice';
 import { estimateShot, pinDepth, type PinDepth } from '@/lib/golf/conditions';
@@ -60,7 +60,7 @@ export function sizeUp(question: Question, { units, bagClub }: Golfer): Situatio
     aimOffYd: aimOffFor(question, bagClub),
     isFeelShot,
     isPartSwing: bagClub ? bagClub.powerPct < FULL_SWING_PCT : playsLikeYd < PITCH_UNDER_YD,
-    yards: (distanceYd) => amount(distanceYd, 'yards', units),
+    yards: yardsIn(units),
   };
 }
 

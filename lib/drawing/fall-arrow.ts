@@ -1,5 +1,4 @@
-import { gradeOf } from '@/lib/golf/level';
-import type { Slope } from '@/lib/golf/plane-roll';
+import { gradeOf, type Slope } from '@/lib/golf/plane-roll';
 
 import { pathThrough } from './geometry';
 

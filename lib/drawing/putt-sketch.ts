@@ -1,4 +1,4 @@
-import { gradeOf } from '@/lib/golf/level';
+import { gradeOf } from '@/lib/golf/plane-roll';
 import { CUP_WIDTH_IN } from '@/lib/golf/putt';
 import { lineOf } from '@/lib/golf/putt-line';
 import { clamp } from '@/lib/golf/rounding';

@@ -28,6 +28,11 @@ export function amount(stored: number, measure: Measure, units: Units): string {
   return withUnit(amountParts(stored, measure, units).value, unitOf(measure, units));
 }
 
+/** Writes distances that are stored in yards, in the golfer's units. */
+export function yardsIn(units: Units): (distanceYd: number) => string {
+  return (distanceYd) => amount(distanceYd, 'yards', units);
+}
+
 export function withUnit(figure: string, { symbol }: Unit): string {
   return symbol === '' || symbol === '%' ? figure + symbol : `${figure} ${symbol}`;
 }

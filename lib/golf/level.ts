@@ -1,4 +1,4 @@
-import type { Slope } from './plane-roll';
+import { gradeOf, type Slope } from './plane-roll';
 import { RANGES } from './ranges';
 import { roundTo } from './rounding';
 
@@ -43,10 +43,6 @@ export function groundSlope(reading: Slope, zero: Slope): Slope {
     slopePct: roundTo(reading.slopePct - zero.slopePct, 0.1),
     sideSlopePct: roundTo(reading.sideSlopePct - zero.sideSlopePct, 0.1),
   };
-}
-
-export function gradeOf({ slopePct, sideSlopePct }: Slope): number {
-  return Math.hypot(slopePct, sideSlopePct);
 }
 
 export function hasMoved(reading: Slope, before: Slope): boolean {

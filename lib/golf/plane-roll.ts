@@ -47,9 +47,13 @@ export function frictionAt(stimp: number): number {
   return STIMP_FRICTION / stimp;
 }
 
-export function planeOf({ slopePct, sideSlopePct }: Slope, stimp: number): Plane {
-  const pull = (ROLLING_GRAVITY * Math.hypot(slopePct, sideSlopePct)) / 100;
-  const fall = pull === 0 ? 0 : Math.atan2(-sideSlopePct, -slopePct);
+export function gradeOf({ slopePct, sideSlopePct }: Slope): number {
+  return Math.hypot(slopePct, sideSlopePct);
+}
+
+export function planeOf(slope: Slope, stimp: number): Plane {
+  const pull = (ROLLING_GRAVITY * gradeOf(slope)) / 100;
+  const fall = pull === 0 ? 0 : Math.atan2(-slope.sideSlopePct, -slope.slopePct);
   return { friction: frictionAt(stimp), pull, fall };
 }
 

@@ -1,5 +1,12 @@
 import type { ApproachPlan } from '@/lib/data/records';
-import { amount, amountParts, dotted, elevationWords, slopeWords } from '@/lib/format/amounts';
+import {
+  amount,
+  amountParts,
+  dotted,
+  elevationWords,
+  slopeWords,
+  yardsIn,
+} from '@/lib/format/amounts';
 import { PART_SWING_WORDS } from '@/lib/format/swings';
 import { actualFlight, type ApproachAdvice, type ApproachShot } from '@/lib/golf/approach';
 import type { PartSwing } from '@/lib/golf/bag';
@@ -34,7 +41,7 @@ export function outOfRangeWords(shortByYd: number, units: Units): string {
 /** Where the ball ends up, and why if that is not by the pin. */
 export function finishWords(plan: Plan, units: Units): string {
   const { frontYd, pinYd, runPastYd, slopePct, stimp } = plan;
-  const yards = (value: number): string => amount(value, 'yards', units);
+  const yards = yardsIn(units);
   const onByYd = actualFlight(plan).landAtYd - frontYd;
   if (onByYd < 0) return `Lands short of the green, which starts at ${yards(frontYd)}`;
   if (plan.outOfRange) return 'Still lands on the green, short of the ideal spot';
@@ -48,7 +55,7 @@ export function finishWords(plan: Plan, units: Units): string {
 
 /** The picture of an approach, in words. */
 export function describeArc(plan: Plan, units: Units): string {
-  const yards = (value: number): string => amount(value, 'yards', units);
+  const yards = yardsIn(units);
   const { landAtYd, rollYd } = actualFlight(plan);
   return [
     `The ball lands at ${yards(landAtYd)}${rollYd > 0 ? ` and rolls ${yards(rollYd)}` : ''}.`,
@@ -61,7 +68,7 @@ export function summarizeApproach(
   plan: ApproachPlan,
   units: Units,
 ): { result: string; shot: string } {
-  const yards = (value: number): string => amount(value, 'yards', units);
+  const yards = yardsIn(units);
   return {
     result: dotted(
       approachHeadline(plan, units).join(' '),

@@ -1,6 +1,6 @@
 import type { Advice } from '@/lib/caddy/contract';
 import type { AiConsult } from '@/lib/data/records';
-import { amount, dotted, elevationWords, signed, slopeWords } from '@/lib/format/amounts';
+import { amount, dotted, elevationWords, signed, slopeWords, yardsIn } from '@/lib/format/amounts';
 import type { BagClub, KnownGreen } from '@/lib/golf/club-choice';
 import type { ClubKind } from '@/lib/golf/club-names';
 import type {
@@ -85,7 +85,7 @@ export function powerWords({ powerPct, leavesYd, kind }: BagClub): string {
 /** What the golfer's club does: "Carry 140 yd · roll 15 yd", or "Out of range · leaves 87 yd". */
 export function clubOutcomeWords(club: BagClub, units: Units): string {
   const { flight, partSwing, leavesYd, shortByYd } = club;
-  const yards = (value: number): string => amount(value, 'yards', units);
+  const yards = yardsIn(units);
   if (leavesYd !== undefined) return `Out of range · leaves ${yards(leavesYd)}`;
   if (!flight) return shortByYd > 0 ? outOfRangeWords(shortByYd, units) : '';
   return dotted(

@@ -1,5 +1,5 @@
 import type { ChipPlan } from '@/lib/data/records';
-import { amount, dotted, slopeWords } from '@/lib/format/amounts';
+import { dotted, slopeWords, yardsIn } from '@/lib/format/amounts';
 import type { Technique } from '@/lib/golf/chip';
 import type { Units } from '@/lib/golf/units';
 
@@ -36,7 +36,7 @@ export const TECHNIQUE_CARDS: Record<Technique, { name: string; idea: string; ti
 };
 
 export function summarizeChip(chip: ChipPlan, units: Units): { result: string; shot: string } {
-  const yards = (value: number): string => amount(value, 'yards', units);
+  const yards = yardsIn(units);
   return {
     result: dotted(chip.club, TECHNIQUE_CARDS[chip.technique].name),
     shot: dotted(
