@@ -13,9 +13,8 @@ jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: { Light: 'light' },
 }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-jest.mock('expo-sensors/build/Accelerometer', () => ({
-  __esModule: true,
-  default: jest.requireActual('./accelerometer').accelerometer,
+jest.mock('expo-sensors', () => ({
+  Accelerometer: jest.requireActual('./accelerometer').accelerometer,
 }));
 // Jest lays nothing out, so the list is told how much room it has.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

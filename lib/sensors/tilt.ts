@@ -1,4 +1,4 @@
-import Accelerometer from 'expo-sensors/build/Accelerometer';
+import { Accelerometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { SAMPLE_MS, type TiltSensor } from './tilt-sensor';
