@@ -49,7 +49,7 @@ export function ReadGreen({ putt, height }: ReadGreenProps): ReactElement {
             color={colors.second}
             style={[styles.side, { textAlign: side }]}
           >
-            {sideLabels(side, putt.aimSide, putt.handedness).join('\n')}
+            {sideLabels(side, putt, putt.handedness).join('\n')}
           </AppText>
         ))}
       </View>

@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   replay: { position: 'absolute', inset: 0, justifyContent: 'flex-start' },
-  icon: { paddingHorizontal: 10, paddingBottom: 10, backgroundColor: colors.turf },
+  // Level with the aim's label, above the first row of arrows.
+  icon: { marginTop: -14, marginHorizontal: 10 },
 });

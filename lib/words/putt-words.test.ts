@@ -87,7 +87,22 @@ test('each segment is described, and one step is not “1 steps”', () => {
 });
 
 test('the hand swaps toe and heel, and never the high side', () => {
-  expect(sideLabels('right', 'right', 'right')).toEqual(['High side', 'Toe side']);
-  expect(sideLabels('right', 'right', 'left')).toEqual(['High side', 'Heel side']);
-  expect(sideLabels('left', 'right', 'left')).toEqual(['Low side', 'Toe side']);
+  const putt = readOf(byBreak([[100, 6]]));
+  expect(sideLabels('right', putt, 'right')).toEqual(['High side', 'Toe side']);
+  expect(sideLabels('right', putt, 'left')).toEqual(['High side', 'Heel side']);
+  expect(sideLabels('left', putt, 'left')).toEqual(['Low side', 'Toe side']);
+});
+
+describe.each([
+  ['break', (halves) => byBreak(halves.map((inches) => [50, inches]))],
+  ['slope', (halves) => bySlope(halves.map((percent) => [50, 0, percent]))],
+])('read by %s', (_, read) => {
+  test.each([
+    [4, 1, ['High side', 'Toe side']],
+    [-4, 0, ['Low side', 'Toe side']],
+    [-1, 4, ['Toe side']],
+    [0, 0, ['Toe side']],
+  ])('a side is high or low only if it is all the way: %d then %d', (first, last, labels) => {
+    expect(sideLabels('right', readOf(read([first, last])), 'right')).toEqual(labels);
+  });
 });

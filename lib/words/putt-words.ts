@@ -7,7 +7,6 @@ import {
   MAX_FINGERS,
   oppositeSide,
   REFERENCE_STIMP,
-  type Aim,
   type Handedness,
   type Side,
 } from '@/lib/golf/putt';
@@ -64,9 +63,10 @@ export function scaledBreakWords(breakIn: number, stimp: number, units: Units): 
   return `${amount(breakIn, 'inches', units)} → ${scaled} at stimp ${stimp}`;
 }
 
-export function curveWords({ direction, breakIn, bySlope }: Segment, { paceFt }: Read): string {
-  const isStraight = (paceFt === null ? breakIn : bySlope?.sideSlopePct) === 0;
-  return isStraight ? 'runs straight' : `curves ${oppositeSide(direction)}`;
+export function curveWords(segment: Segment, putt: Read): string {
+  return runsStraight(segment, putt)
+    ? 'runs straight'
+    : `curves ${oppositeSide(segment.direction)}`;
 }
 
 /** The putt's one finger instruction, or why it has none. */
@@ -85,11 +85,19 @@ export function fingerWords(putt: Read, units: Units): { count: string; how: str
   return { count, how: 'Pick your spot by eye' };
 }
 
-/** What lies on one side of the line. A straight putt has no high side. */
-export function sideLabels(side: Side, aimSide: Aim['aimSide'], hand: Handedness): string[] {
+/** What lies on one side of the line. A putt that is straight, or breaks both ways, has no high side. */
+export function sideLabels(side: Side, putt: Read, hand: Handedness): string[] {
+  const { aimSide, segments } = putt;
   const putterSide = side === hand ? 'Toe side' : 'Heel side';
-  if (aimSide === 'straight') return [putterSide];
+  const breaksBack = segments.some(
+    (each) => each.direction !== aimSide && !runsStraight(each, putt),
+  );
+  if (aimSide === 'straight' || breaksBack) return [putterSide];
   return [side === aimSide ? 'High side' : 'Low side', putterSide];
+}
+
+function runsStraight({ breakIn, bySlope }: Segment, { paceFt }: Read): boolean {
+  return (paceFt === null ? breakIn : bySlope?.sideSlopePct) === 0;
 }
 
 function isLag({ aimIn, paceFt }: StatedAim): boolean {
