@@ -20,7 +20,7 @@ const PHONES = [
 const IN_THE_README = ['putt', 'level', 'putt-measured-read', 'approach-uphill', 'caddy-answer'];
 /** `npm run screenshots -- putt` takes one tour, on a phone that is already calibrated. */
 const ONLY = TOURS[process.argv[2] ?? ''];
-const GLIDE_AND_SCROLL_MS = 600;
+const GLIDE_AND_SCROLL_MS = 800;
 
 /** Pictures every scene of the tour on each phone, and lays a few side by side for the README. */
 async function takeScreenshots(browser: Browser, url: string): Promise<void> {
