@@ -82,7 +82,7 @@ export const LIE_COACHING: Record<Lie, LieCoaching> = {
     gripDown: true,
     setup: 'Dig your feet in a little.',
     swing: 'Keep your legs quiet and pick the ball off before the sand.',
-    caution: 'The lip comes first: if in doubt, get out with more loft.',
+    caution: 'If you may not clear the lip, wedge it out the easiest way.',
     mistake: 'Touching the sand before the ball. A fat one goes nowhere.',
   },
   greenside_bunker: {

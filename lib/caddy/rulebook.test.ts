@@ -68,6 +68,7 @@ test.each([
   [{ distanceYd: 12, elevationYd: -12 }, /swing a little shorter/, /plays about/],
   [{ lie: 'rough', pinPosition: 'back_center' }, /land it short of the flag/, /Between clubs/],
   [{ lie: 'pine_straw', distanceYd: 185 }, /safe grass short of the green/, /forward of/],
+  [{ lie: 'fairway_bunker', distanceYd: 45 }, /Hit your LW.*clear the lip/, /more loft/],
 ])('%j is coached as it should be', (shot, right, wrong) => {
   expect(onThePhone(shot).all).toMatch(right);
   expect(onThePhone(shot).all + onThePhone(shot, []).all).not.toMatch(wrong);
